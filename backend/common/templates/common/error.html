@@ -1,0 +1,2 @@
+{% extends "common/result.html" %}
+{% block icon %}icon-warning{% endblock %}

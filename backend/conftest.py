@@ -1,0 +1,40 @@
+import pytest
+from django.core.cache import cache
+from rest_framework.test import APIClient
+
+from accounts.tests.clients import create_api_client
+from accounts.tests.factories import OperatorFactory, ReviewerFactory
+from common.circuit_breaker import redis_circuit_breaker
+
+pytest_plugins = ["applications.tests.fixtures", "payments.tests.fixtures"]
+
+
+@pytest.fixture(autouse=True)
+def _reset_process_state():
+    cache.clear()
+    redis_circuit_breaker.open_until = 0
+
+
+@pytest.fixture
+def api_client(db):
+    return APIClient()
+
+
+@pytest.fixture
+def operator(db):
+    return OperatorFactory()
+
+
+@pytest.fixture
+def reviewer(db):
+    return ReviewerFactory()
+
+
+@pytest.fixture
+def operator_client(operator):
+    return create_api_client(operator)
+
+
+@pytest.fixture
+def reviewer_client(reviewer):
+    return create_api_client(reviewer)
