@@ -1,0 +1,26 @@
+from django.contrib import admin
+from django.http import HttpRequest
+
+from permits.models import Permit
+
+
+@admin.register(Permit)
+class PermitAdmin(admin.ModelAdmin):
+    """Read-only: the fields are signed, and revocation belongs to the reviewer's flow, which notifies the operator."""
+
+    list_display = ["number", "business_name", "registration", "permit_type", "country_name", "valid_to", "status"]
+    list_filter = ["status", "permit_type"]
+    search_fields = ["number__exact", "vin__exact"]
+    search_help_text = "A full permit number or VIN, in capitals."
+    ordering = ["-number"]
+    show_full_result_count = False
+    exclude = ["verify_code", "signed_fragment"]
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Permit | None = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Permit | None = None) -> bool:
+        return False

@@ -1,0 +1,44 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, FilteredRelation, Q, QuerySet
+
+from permits.models import Permit
+
+# The applications app is a higher layer, so its status values cannot be imported.
+OPEN_RENEWAL_STATUSES = ["draft", "awaiting_payment", "under_review", "info_requested"]
+
+
+def get_permit_rows() -> QuerySet[Permit, Any]:
+    """Return the dictionaries that PermitSerializer takes."""
+    return (
+        Permit.objects.with_is_renewed()
+        .annotate(open_renewal=FilteredRelation("renewals", condition=Q(renewals__status__in=OPEN_RENEWAL_STATUSES)))
+        .values(
+            "id",
+            "number",
+            "status",
+            "permit_type",
+            "country_code",
+            "country_name",
+            "business_name",
+            "vehicle_id",
+            "registration",
+            "entry_post_name",
+            "exit_post_name",
+            "valid_from",
+            "valid_to",
+            "issued_at",
+            "revoked_at",
+            "revocation_reason",
+            "verify_code",
+            "signed_fragment",
+            "is_renewed",
+            application_id=F("application__id"),
+            renewal_application_id=F("open_renewal__id"),
+        )
+    )
+
+
+def get_permit_row(permit_id: UUID) -> dict[str, Any]:
+    return get_permit_rows().get(id=permit_id)

@@ -1,0 +1,62 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.http import HttpResponse
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from django.utils.http import content_disposition_header
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.generics import ListAPIView
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.permissions import IsOperator
+from permits.models import Permit
+from permits.selectors import get_permit_rows
+from permits.serializers import PermitListQuerySerializer, PermitSerializer
+
+
+@extend_schema_view(get=extend_schema(parameters=[PermitListQuerySerializer]))
+class PermitListView(ListAPIView):
+    """The operator's permits, newest first."""
+
+    permission_classes = [IsOperator]
+    serializer_class = PermitSerializer
+
+    def get_queryset(self) -> QuerySet[Permit, Any]:
+        query = PermitListQuerySerializer(data=self.request.query_params)
+        query.is_valid(raise_exception=True)
+        rows = get_permit_rows().filter(owner_id=self.request.user.pk).order_by("-issued_at", "-id")
+        match query.validated_data.get("scope"):
+            case "current":
+                return rows.filter(valid_to__gte=timezone.localdate())
+            case "past":
+                return rows.filter(valid_to__lt=timezone.localdate())
+        return rows
+
+
+class PermitDetailView(APIView):
+    @extend_schema(responses=PermitSerializer)
+    def get(self, request: Request, permit_id: UUID) -> Response:
+        row = get_object_or_404(get_permit_rows().filter_visible_to(request.user), id=permit_id)
+        return Response(PermitSerializer(row).data)
+
+
+class PermitPdfView(APIView):
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        """Accept `Accept: application/pdf`, which no renderer declares. Errors remain JSON."""
+        return super().perform_content_negotiation(request, force=True)
+
+    @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
+    def get(self, request: Request, permit_id: UUID) -> HttpResponse:
+        """The permit's details and QR code on one A4 page."""
+        # Imported on first use: the PDF and font libraries would add to every process's start-up time and memory.
+        from permits.pdf import render_permit_pdf
+
+        permit = get_object_or_404(Permit.objects.filter_visible_to(request.user), id=permit_id)
+        disposition = content_disposition_header(as_attachment=True, filename=f"{permit.number}.pdf")
+        headers = {"Content-Disposition": disposition}
+        return HttpResponse(render_permit_pdf(permit), content_type="application/pdf", headers=headers)
