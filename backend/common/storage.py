@@ -1,0 +1,69 @@
+"""The private bucket. Clients reach it only through signed links."""
+
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import TypedDict, cast
+
+from boto3.exceptions import Boto3Error
+from botocore.exceptions import BotoCoreError, ClientError
+from django.core.files.storage import default_storage
+from django.core.files.uploadedfile import SimpleUploadedFile
+from storages.backends.s3 import S3Storage
+
+from common.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+
+class UploadLink(TypedDict):
+    url: str
+    fields: dict[str, str]
+
+
+class FileTooLargeError(Exception):
+    pass
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except (Boto3Error, BotoCoreError, ClientError) as error:
+        logger.warning("Storage request failed: %s", error)
+        message = "Documents cannot be saved right now. Try again in a few minutes."
+        raise ServiceUnavailableError(message, code="storage_unavailable") from error
+
+
+def create_upload_link(file_key: str, max_size_bytes: int) -> UploadLink:
+    """Sign a form POST that writes file_key. It can be sent repeatedly until it expires."""
+    storage = cast(S3Storage, default_storage)
+    link: UploadLink = storage.connection.meta.client.generate_presigned_post(
+        storage.bucket_name,
+        file_key,
+        Conditions=[["content-length-range", 1, max_size_bytes]],
+        ExpiresIn=storage.querystring_expire,
+    )
+    return link
+
+
+def create_download_link(file_key: str) -> str:
+    return default_storage.url(file_key)
+
+
+def read_file(file_key: str, max_size_bytes: int) -> bytes:
+    """Return the content. Raises FileNotFoundError, or FileTooLargeError before downloading anything."""
+    with translate_storage_errors(), default_storage.open(file_key) as file:
+        if file.size > max_size_bytes:
+            raise FileTooLargeError(f"{file_key} has {file.size} bytes, max_size_bytes is {max_size_bytes}")
+        return file.read()
+
+
+def save_file(file_key: str, content: bytes, mime: str) -> None:
+    with translate_storage_errors():
+        default_storage.save(file_key, SimpleUploadedFile(file_key, content, mime))
+
+
+def delete_file(file_key: str) -> None:
+    with translate_storage_errors():
+        default_storage.delete(file_key)

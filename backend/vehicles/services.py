@@ -1,0 +1,88 @@
+from typing import Any
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.db.models import Q
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from rest_framework.exceptions import ValidationError
+
+from accounts.models import User
+from common.errors import ConflictError
+from vehicles.models import Vehicle
+from vehicles.validation import build_registration_key
+
+MAX_VEHICLES_PER_OPERATOR = 5000
+
+
+def lock_owner(owner: User) -> None:
+    """Serialize one operator's inserts, so that counts and uniqueness checks hold. Precedes every other row lock."""
+    User.objects.select_for_update(no_key=True).only("pk").get(pk=owner.pk)
+
+
+def build_id_conflict() -> ConflictError:
+    return ConflictError("This could not be saved. Go back and start again.", code="id_conflict")
+
+
+def lock_vehicle(owner: User, vehicle_id: UUID) -> Vehicle:
+    return get_object_or_404(Vehicle.objects.filter_by_owner(owner.pk).select_for_update(no_key=True), pk=vehicle_id)
+
+
+def check_vehicle_is_unique(vehicle: Vehicle) -> None:
+    matches = (
+        Vehicle.objects.filter_by_owner(vehicle.owner_id)
+        .filter(Q(registration_key=vehicle.registration_key) | Q(vin=vehicle.vin))
+        .exclude(pk=vehicle.pk)
+    )
+    field_errors = {}
+    for match in matches:
+        if match.registration_key == vehicle.registration_key:
+            field_errors["registration"] = ["You already have a vehicle with this registration."]
+        if match.vin == vehicle.vin:
+            field_errors["vin"] = [f"Your vehicle {match.registration} already has this VIN."]
+    if field_errors:
+        raise ValidationError(field_errors, code="unique")
+
+
+def save_vehicle(vehicle: Vehicle, values: dict[str, Any]) -> Vehicle:
+    for field_name, value in values.items():
+        setattr(vehicle, field_name, value)
+    vehicle.registration_key = build_registration_key(vehicle.registration)
+    check_vehicle_is_unique(vehicle)
+    vehicle.save()
+    return vehicle
+
+
+@transaction.atomic
+def create_vehicle(owner: User, values: dict[str, Any], vehicle_id: UUID | None = None) -> Vehicle:
+    """Add a vehicle. A retry with the same vehicle_id updates the vehicle that the first request created."""
+    lock_owner(owner)
+    vehicles = Vehicle.objects.filter_by_owner(owner.pk)
+    if vehicle_id and Vehicle.objects.filter(pk=vehicle_id).exists():
+        if not vehicles.filter(pk=vehicle_id).exists():
+            raise build_id_conflict()
+        return update_vehicle(owner, vehicle_id, values)
+    if vehicles.count() >= MAX_VEHICLES_PER_OPERATOR:
+        message = f"You can keep up to {MAX_VEHICLES_PER_OPERATOR:,} vehicles. Delete one that you no longer use."
+        raise ConflictError(message, code="vehicle_limit")
+    return save_vehicle(Vehicle(id=vehicle_id or uuid4(), owner=owner), values)
+
+
+@transaction.atomic
+def update_vehicle(owner: User, vehicle_id: UUID, values: dict[str, Any]) -> Vehicle:
+    lock_owner(owner)
+    return save_vehicle(lock_vehicle(owner, vehicle_id), values)
+
+
+@transaction.atomic
+def delete_vehicle(owner: User, vehicle_id: UUID) -> None:
+    vehicle = lock_vehicle(owner, vehicle_id)
+    # A separate statement, so that it sees what was committed while the lock was awaited.
+    usage = Vehicle.objects.annotate_usage(timezone.localdate()).filter(pk=vehicle_id)
+    active_permit_count, has_open_application = usage.values_list("active_permit_count", "has_open_application").get()
+    if active_permit_count:
+        raise ConflictError("This vehicle is on an active permit, so it cannot be deleted.", code="vehicle_in_use")
+    if has_open_application:
+        raise ConflictError("This vehicle is on an open application, so it cannot be deleted.", code="vehicle_in_use")
+    vehicle.deleted_at = timezone.now()
+    vehicle.save(update_fields=["deleted_at"])
