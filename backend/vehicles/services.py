@@ -9,7 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
 from common.errors import ConflictError
-from vehicles.models import Vehicle
+from vehicles.models import OPEN_APPLICATION_STATUSES, Vehicle
 from vehicles.validation import build_registration_key
 
 MAX_VEHICLES_PER_OPERATOR = 5000
@@ -77,12 +77,9 @@ def update_vehicle(owner: User, vehicle_id: UUID, values: dict[str, Any]) -> Veh
 @transaction.atomic
 def delete_vehicle(owner: User, vehicle_id: UUID) -> None:
     vehicle = lock_vehicle(owner, vehicle_id)
-    # A separate statement, so that it sees what was committed while the lock was awaited.
-    usage = Vehicle.objects.annotate_usage(timezone.localdate()).filter(pk=vehicle_id)
-    active_permit_count, has_open_application = usage.values_list("active_permit_count", "has_open_application").get()
-    if active_permit_count:
+    if vehicle.permits.in_force_from(timezone.localdate()).exists():
         raise ConflictError("This vehicle is on an active permit, so it cannot be deleted.", code="vehicle_in_use")
-    if has_open_application:
+    if vehicle.applications.filter(status__in=OPEN_APPLICATION_STATUSES).exists():
         raise ConflictError("This vehicle is on an open application, so it cannot be deleted.", code="vehicle_in_use")
     vehicle.deleted_at = timezone.now()
     vehicle.save(update_fields=["deleted_at"])

@@ -1,0 +1,3 @@
+from applications.serializers.applications import ApplicationDetailSerializer
+
+__all__ = ["ApplicationDetailSerializer"]

@@ -1,0 +1,3 @@
+from applications.views.applications import build_detail_response
+
+__all__ = ["build_detail_response"]
