@@ -1,7 +1,8 @@
-"""Callbacks for django-axes."""
+"""The sign-in lockout, on django-axes."""
 
 from typing import Any
 
+from axes.models import AccessAttempt
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 
@@ -13,3 +14,7 @@ def get_attempted_email(request: HttpRequest, credentials: dict[str, Any] | None
 
 def render_lockout(request: HttpRequest, *args: Any) -> HttpResponse:
     return render(request, "accounts/lockout.html", status=429)
+
+
+def clear_lockout(email: str) -> None:
+    AccessAttempt.objects.filter(username=email).delete()

@@ -1,7 +1,7 @@
 import hashlib
 import uuid
 from datetime import timedelta
-from typing import Any, ClassVar, Self
+from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
@@ -94,11 +94,6 @@ class OperatorProfile(models.Model):
         return self.business_name
 
 
-class SessionTokenQuerySet(models.QuerySet["SessionToken"]):
-    def filter_valid(self) -> Self:
-        return self.filter(expires_at__gt=timezone.now(), user__is_active=True)
-
-
 class SessionToken(Token):
     """One device's session. `key` is the SHA-256 hash of the bearer token."""
 
@@ -106,8 +101,6 @@ class SessionToken(Token):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="session_tokens")  # type: ignore[assignment]
     expires_at = models.DateTimeField(db_index=True)
     push_token = models.CharField(max_length=255, blank=True)
-
-    objects = SessionTokenQuerySet.as_manager()  # type: ignore[assignment]
 
     @property
     def group_name(self) -> str:

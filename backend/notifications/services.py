@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -51,6 +52,11 @@ def _get_prefs_of_active_users(user_ids: set[UUID]) -> dict[UUID, NotificationPr
 
 def get_prefs(user: User) -> NotificationPref:
     return getattr(user, "notification_pref", None) or NotificationPref(user=user)
+
+
+def save_prefs(user: User, fields: dict[str, Any]) -> NotificationPref:
+    prefs, _ = NotificationPref.objects.update_or_create(user=user, defaults=fields)
+    return prefs
 
 
 def count_unread_notifications(user: User) -> int:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notifications import views
+
+urlpatterns = [
+    path("api/notifications", views.NotificationListView.as_view()),
+    path("api/notifications/unread-count", views.UnreadCountView.as_view()),
+    path("api/notifications/read", views.MarkReadView.as_view()),
+    path("api/prefs", views.NotificationPrefView.as_view()),
+]

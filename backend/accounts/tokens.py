@@ -1,0 +1,15 @@
+from typing import Any
+
+from django.contrib.auth.tokens import PasswordResetTokenGenerator
+
+
+class EmailVerificationTokenGenerator(PasswordResetTokenGenerator):
+    """A link stays usable after the first visit, which may be a mail scanner's, and ends with the password."""
+
+    key_salt = "accounts.tokens.EmailVerificationTokenGenerator"
+
+    def _make_hash_value(self, user: Any, timestamp: int) -> str:
+        return f"{user.pk}{user.email}{user.password}{timestamp}"
+
+
+verification_token_generator = EmailVerificationTokenGenerator()
