@@ -18,6 +18,7 @@ from accounts.serializers import (
 )
 from accounts.services import save_profile
 from accounts.sessions import create_session, end_sessions, redeem_authorization_code
+from common.api import validate_input
 
 
 class SessionView(APIView):
@@ -31,9 +32,8 @@ class SessionView(APIView):
     @extend_schema(request=CodeExchangeSerializer, responses={201: SessionSerializer}, auth=[])
     def post(self, request: Request) -> Response:
         """Exchange a sign-in code for this device's bearer token."""
-        serializer = CodeExchangeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        user = redeem_authorization_code(**serializer.validated_data)
+        values = validate_input(CodeExchangeSerializer, request.data)
+        user = redeem_authorization_code(**values)
         return Response(SessionSerializer({"token": create_session(user), "user": user}).data, status.HTTP_201_CREATED)
 
     @extend_schema(responses={204: None})
@@ -53,9 +53,8 @@ class PushTokenView(APIView):
     @extend_schema(request=PushTokenSerializer, responses={204: None})
     def put(self, request: Request) -> Response:
         """Store the installation id with this device's session."""
-        serializer = PushTokenSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        SessionToken.objects.filter(key=cast(SessionToken, request.auth).key).update(**serializer.validated_data)
+        values = validate_input(PushTokenSerializer, request.data)
+        SessionToken.objects.filter(key=cast(SessionToken, request.auth).key).update(**values)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -64,7 +63,6 @@ class ProfileView(APIView):
 
     @extend_schema(request=ProfileSerializer, responses=ProfileSerializer)
     def put(self, request: Request) -> Response:
-        serializer = ProfileSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        profile = save_profile(get_request_user(request), serializer.validated_data)
+        values = validate_input(ProfileSerializer, request.data)
+        profile = save_profile(get_request_user(request), values)
         return Response(ProfileSerializer(profile).data)

@@ -1,8 +1,6 @@
 """The text of the account emails. Links are built at send time, so no token is stored or queued."""
 
-import logging
 from dataclasses import dataclass
-from smtplib import SMTPRecipientsRefused
 
 from django.conf import settings
 from django.contrib.auth.tokens import default_token_generator
@@ -14,8 +12,6 @@ from django.utils.http import urlsafe_base64_encode
 from accounts.models import PendingAccountEmail, User
 from accounts.tokens import verification_token_generator
 from common.mail import send_styled_email
-
-logger = logging.getLogger(__name__)
 
 Kind = PendingAccountEmail.Kind
 
@@ -65,17 +61,15 @@ def send_pending_email(pending_email_id: int) -> None:
     if pending_email is None:
         return
     text = EMAIL_TEXTS[pending_email.kind]
-    try:
-        send_styled_email(
-            recipient=pending_email.user.email,
-            subject=text.subject,
-            body=text.body,
-            action_label=text.action_label,
-            action_url=_build_action_url(pending_email.user, pending_email.kind),
-        )
-    except SMTPRecipientsRefused:
-        logger.warning("SMTP refused the recipient of the %s", pending_email)
-    pending_email.delete()
+    is_finished = send_styled_email(
+        recipient=pending_email.user.email,
+        subject=text.subject,
+        body=text.body,
+        action_label=text.action_label,
+        action_url=_build_action_url(pending_email.user, pending_email.kind),
+    )
+    if is_finished:
+        pending_email.delete()
 
 
 def _build_action_url(user: User, kind: str) -> str:

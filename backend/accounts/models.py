@@ -80,6 +80,7 @@ class OperatorProfile(models.Model):
     reg_number = EncryptedCharField(max_length=40)
     tax_number = models.CharField(max_length=10, null=True, blank=True)  # noqa: DJ001
     deletion_requested_at = models.DateTimeField(null=True, blank=True)
+    cleared_at = models.DateTimeField(null=True, blank=True, help_text="When staff cleared the personal fields.")
 
     class Meta:
         indexes = [

@@ -1,16 +1,41 @@
+import logging
+from smtplib import SMTPDataError, SMTPRecipientsRefused
+
 from django.conf import settings
 from django.core.mail import EmailMultiAlternatives
 from django.template.loader import render_to_string
 
 from common.context_processors import get_agency_context
 
+logger = logging.getLogger(__name__)
 
-def send_styled_email(*, recipient: str, subject: str, body: str, action_label: str = "", action_url: str = "") -> None:
-    """Send plain-text `body` as text and HTML, with an optional button. Raises OSError if SMTP fails."""
+MIN_PERMANENT_SMTP_CODE = 500
+
+
+def send_styled_email(*, recipient: str, subject: str, body: str, action_label: str = "", action_url: str = "") -> bool:
+    """Send plain-text `body` as text and HTML, with an optional button.
+
+    Returns False if SMTP deferred this message, so that the caller keeps it for a retry, and True if SMTP accepted it
+    or refused it permanently. Raises OSError if SMTP is unreachable.
+    """
     subject = " ".join(subject.split())
-    context = {"title": subject, "body": body, "action_label": action_label, "action_url": action_url}
-    full_context = {**context, **get_agency_context()}
-    text = render_to_string("common/email.txt", full_context)
+    context = {
+        "title": subject,
+        "body": body,
+        "action_label": action_label,
+        "action_url": action_url,
+        **get_agency_context(),
+    }
+    text = render_to_string("common/email.txt", context)
     message = EmailMultiAlternatives(subject, text, to=[recipient], reply_to=[settings.AGENCY_EMAIL])
-    message.attach_alternative(render_to_string("common/email.html", full_context), "text/html")
-    message.send()
+    message.attach_alternative(render_to_string("common/email.html", context), "text/html")
+    try:
+        message.send()
+    except SMTPRecipientsRefused as error:
+        smtp_code = min(code for code, _ in error.recipients.values())
+    except SMTPDataError as error:
+        smtp_code = error.smtp_code
+    else:
+        return True
+    logger.warning("SMTP refused the email %r with code %s", subject, smtp_code)
+    return smtp_code >= MIN_PERMANENT_SMTP_CODE

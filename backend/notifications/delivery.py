@@ -1,7 +1,5 @@
 """Delivers stored notifications to sockets and by email, and clears their pending flags."""
 
-import logging
-from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from django.db import transaction
@@ -11,8 +9,6 @@ from common.mail import send_styled_email
 from notifications.live_events import build_group_message, get_user_group_name
 from notifications.models import Notification
 from notifications.serializers import NotificationSerializer
-
-logger = logging.getLogger(__name__)
 
 
 def publish_notifications(notifications: list[Notification]) -> None:
@@ -32,9 +28,6 @@ def send_notification_email(notification_id: UUID | str) -> None:
     notification = pending.select_related("user").select_for_update(skip_locked=True, of=["self"]).first()
     if notification is None:
         return
-    try:
-        body = notification.email_body or f"{notification.body}\n\nOpen the Tsela app for the details."
-        send_styled_email(recipient=notification.user.email, subject=notification.title, body=body)
-    except SMTPRecipientsRefused:
-        logger.warning("SMTP refused the recipient of notification %s", notification.id)
-    pending.update(is_email_pending=False)
+    body = notification.email_body or f"{notification.body}\n\nOpen the Tsela app for the details."
+    if send_styled_email(recipient=notification.user.email, subject=notification.title, body=body):
+        pending.update(is_email_pending=False)

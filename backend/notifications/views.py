@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import get_request_user
+from common.api import validate_input
 from notifications import services
 from notifications.serializers import (
     MarkReadSerializer,
@@ -21,13 +22,11 @@ class NotificationListView(ListAPIView):
     """The inbox, newest first."""
 
     serializer_class = NotificationSerializer
-    filter_backends = []
 
     def get_queryset(self) -> QuerySet:
-        filters = NotificationFilterSerializer(data=self.request.query_params)
-        filters.is_valid(raise_exception=True)
+        filters = validate_input(NotificationFilterSerializer, self.request.query_params)
         notifications = get_request_user(self.request).notifications.defer("email_body")
-        return notifications.filter(read_at=None) if filters.validated_data["unread"] else notifications
+        return notifications.filter(read_at=None) if filters["unread"] else notifications
 
 
 class UnreadCountView(APIView):
@@ -40,9 +39,8 @@ class MarkReadView(APIView):
     @extend_schema(request=MarkReadSerializer, responses=UnreadCountSerializer)
     def post(self, request: Request) -> Response:
         """Mark the listed notifications as read, or all of them if `notificationIds` is absent."""
-        serializer = MarkReadSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        services.mark_notifications_read(get_request_user(request), serializer.validated_data.get("notification_ids"))
+        values = validate_input(MarkReadSerializer, request.data)
+        services.mark_notifications_read(get_request_user(request), values.get("notification_ids"))
         return _build_unread_count_response(request)
 
 
@@ -53,9 +51,8 @@ class NotificationPrefView(APIView):
 
     @extend_schema(request=NotificationPrefSerializer, responses=NotificationPrefSerializer)
     def put(self, request: Request) -> Response:
-        serializer = NotificationPrefSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        prefs = services.save_prefs(get_request_user(request), serializer.validated_data)
+        values = validate_input(NotificationPrefSerializer, request.data)
+        prefs = services.save_prefs(get_request_user(request), values)
         return Response(NotificationPrefSerializer(prefs).data)
 
 

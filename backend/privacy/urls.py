@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
+from django.views.generic import TemplateView
 
-urlpatterns: list[URLPattern] = []
+from privacy.views import DeletionRequestView
+
+urlpatterns = [
+    path("api/deletion-request", DeletionRequestView.as_view()),
+    path("privacy", TemplateView.as_view(template_name="privacy/notice.html"), name="privacy_notice"),
+]

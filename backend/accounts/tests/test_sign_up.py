@@ -51,7 +51,7 @@ def test_verification_link_survives_mail_scanner_visit(client):
 
 def test_verification_link_expires_after_24_hours(client, time_machine):
     submit_sign_up(client)
-    time_machine.move_to(timezone.now() + timedelta(hours=25))
+    time_machine.move_to(timezone.localtime() + timedelta(hours=25))
 
     assert "This link has expired" in client.get(get_emailed_path()).text
     assert not User.objects.get().is_email_verified

@@ -10,7 +10,6 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["common.parsers.JSONObjectParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "common.pagination.CursorPagination",
-    "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_THROTTLE_CLASSES": ["common.throttling.ApiRateThrottle"],
     "DEFAULT_SCHEMA_CLASS": "common.schema.ErrorDocumentingSchema",
     "DEFAULT_METADATA_CLASS": None,

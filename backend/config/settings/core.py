@@ -25,7 +25,6 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "axes",
     "csp",
-    "django_filters",
     "drf_spectacular",
     "rest_framework",
     "common",
@@ -97,6 +96,7 @@ LOGGING = {
         "uvicorn.access": {"propagate": True},
         "axes": {"level": "WARNING"},
         "botocore": {"level": "WARNING"},
+        "fontTools": {"level": "ERROR"},
         "httpx": {"level": "WARNING"},
     },
 }
