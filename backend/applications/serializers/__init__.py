@@ -1,3 +1,0 @@
-from applications.serializers.applications import ApplicationDetailSerializer
-
-__all__ = ["ApplicationDetailSerializer"]
