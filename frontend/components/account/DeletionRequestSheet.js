@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAgencyDate } from '../../hooks/useAgencyDate';
+import { playSuccessHaptic } from '../../hooks/useFeedback';
+import { useCurrentPermitsQuery } from '../../hooks/usePermits';
+import { useRequestDeletionMutation } from '../../hooks/useProfile';
+import { selectActivePermits } from '../../utils/permits';
+import ConfirmationSheet from '../ConfirmationSheet';
+
+export default function DeletionRequestSheet({ onClose }) {
+  const { t } = useTranslation();
+  const today = useAgencyDate();
+  const deletionMutation = useRequestDeletionMutation();
+  const activePermitCount = selectActivePermits(useCurrentPermitsQuery().data ?? [], today).length;
+
+  function handleSuccess() {
+    playSuccessHaptic();
+    onClose();
+  }
+
+  return (
+    <ConfirmationSheet
+      isDestructive
+      icon="trash-outline"
+      title={t('deletion.title')}
+      message={t('deletion.message', { count: activePermitCount })}
+      confirmTitle={t('deletion.confirm')}
+      mutation={deletionMutation}
+      onConfirm={() => deletionMutation.mutate(undefined, { onSuccess: handleSuccess })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConfirmationSheet from '../ConfirmationSheet';
+
+/** Asks before leaving a screen that has unsaved input. */
+export default function DiscardChangesGuard({ hasChanges }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasChanges, (event) => setBlockedAction(event.data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmationSheet
+      isDestructive
+      icon="create-outline"
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmTitle={t('discard.confirm')}
+      cancelTitle={t('discard.cancel')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import SignOutSheet from '../../components/account/SignOutSheet';
+import QueryFallback from '../../components/QueryFallback';
+import Screen from '../../components/Screen';
+import TextButton from '../../components/TextButton';
+import { useSession } from '../../context/SessionContext';
+
+/** Shown while a session has no stored user: a reviewer's data is never kept on the phone, and a cache can be lost. */
+export default function AccountLoadingScreen() {
+  const { t } = useTranslation();
+  const { userQuery } = useSession();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  return (
+    <Screen
+      title={t('appName')}
+      footer={<TextButton title={t('account.signOut')} onPress={() => setIsSigningOut(true)} />}
+    >
+      <QueryFallback query={userQuery} />
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </Screen>
+  );
+}
