@@ -1,3 +1,4 @@
+import re
 import uuid
 from typing import Self
 
@@ -15,6 +16,7 @@ from vehicles.models import MAX_REGISTRATION_LENGTH, VIN_LENGTH, Vehicle, Vehicl
 DRAFT_STEP_COUNT = 5
 MAX_TEXT_LENGTH = 2000
 TRIGRAM_LENGTH = 3
+PERMIT_NUMBER_TOKEN = re.compile(r"cb([a-z])(\d{4})(\d{6,})")
 
 
 class Status(models.TextChoices):
@@ -61,6 +63,9 @@ class ApplicationQuerySet(models.QuerySet["Application"]):
         token = "".join(filter(str.isalnum, term)).lower()
         if not token:
             return self.none()
+        # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
+        if match := PERMIT_NUMBER_TOKEN.fullmatch(token):
+            return self.filter(permit__number="-".join(("cb", *match.groups())).upper())
         # A token shorter than a trigram can use the index only when it is anchored to the start of a value.
         return self.filter(search_text__contains=token if len(token) >= TRIGRAM_LENGTH else f" {token}")
 
