@@ -10,12 +10,11 @@ from payments.tests.helpers import reload_payment
 pytestmark = pytest.mark.django_db
 
 REFUNDS_URL = "/admin/payments/refund/"
-AUTHENTICATION_BACKEND = "django.contrib.auth.backends.ModelBackend"
 
 
 @pytest.fixture
 def administrator_client(client):
-    client.force_login(User.objects.create_superuser("administrator@example.test"), AUTHENTICATION_BACKEND)
+    client.force_login(User.objects.create_superuser("administrator@example.test"))
     return client
 
 
@@ -68,7 +67,7 @@ def test_completed_refunds_have_their_own_filter(administrator_client):
 def test_view_permission_cannot_mark_a_refund(client, refund):
     viewer = User.objects.create_user("viewer@example.test", is_staff=True)
     viewer.user_permissions.add(Permission.objects.get(codename="view_refund"))
-    client.force_login(viewer, AUTHENTICATION_BACKEND)
+    client.force_login(viewer)
 
     post_mark_refunded(client, refund)
 
