@@ -49,7 +49,7 @@ class AuthorizationRequestForm(forms.Form):
 
 
 class SignInForm(auth_forms.AuthenticationForm):
-    username = EmailField()  # type: ignore[assignment]
+    username = EmailField()
     password = PasswordField(label="Password", autocomplete="current-password")
 
     error_messages = {

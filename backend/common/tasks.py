@@ -21,4 +21,4 @@ def _publish_task(task: Task, args: tuple[Any, ...]) -> None:
     timeout_seconds = settings.REDIS_TIMEOUT_SECONDS
     options = {"max_retries": 0, "socket_timeout": timeout_seconds, "socket_connect_timeout": timeout_seconds}
     with task.app.connection_for_write(transport_options=options) as connection:
-        task.apply_async(args, connection=connection, retry=False)
+        task.apply_async(args, connection=connection, retry=False)  # type: ignore[call-arg]

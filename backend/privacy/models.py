@@ -20,7 +20,7 @@ class DeletionRequestQuerySet(models.QuerySet["DeletionRequest"]):
 class DeletionRequest(OperatorProfile):
     """The admin's view of a profile whose owner has asked for deletion."""
 
-    objects = DeletionRequestQuerySet.as_manager()
+    objects = DeletionRequestQuerySet.as_manager()  # type: ignore[misc]
 
     class Meta:
         proxy = True

@@ -91,6 +91,7 @@ LOGGING = {
     "loggers": {
         "django": {"level": "INFO"},
         "django.server": {"propagate": True},
+        "gunicorn.access": {"propagate": True},
         "gunicorn.error": {"propagate": True},
         "uvicorn": {"propagate": True},
         "uvicorn.access": {"propagate": True},
