@@ -2,6 +2,8 @@
 
 import hashlib
 import re
+from collections.abc import Callable, Mapping
+from typing import Any
 
 from csp.constants import NONCE, NONE, SELF
 from csp.decorators import csp
@@ -23,7 +25,7 @@ VERIFY_CODE_PATTERN = re.compile(rf"[A-Za-z0-9]{{{VERIFY_CODE_LENGTH}}}")
 CODE_HASH_LENGTH = 16
 PUBLIC_FIELD_NAMES = ["business_name", "registration", "permit_type", "valid_from", "valid_to", "status"]
 
-apply_check_policy = csp(
+apply_check_policy: Callable[..., Any] = csp(
     {
         "default-src": [NONE],
         "style-src": [NONCE],
@@ -45,7 +47,7 @@ def select_language(request: HttpRequest) -> str:
     return translation.get_language_from_request(request)
 
 
-def find_public_fields(verify_code: str) -> dict | None:
+def find_public_fields(verify_code: str) -> Mapping[str, Any] | None:
     if not VERIFY_CODE_PATTERN.fullmatch(verify_code):
         return None
     try:

@@ -64,6 +64,9 @@ class Permit(models.Model):
     # The lead time of the latest reminder. Only a shorter lead time can trigger another.
     reminded_lead_days = models.PositiveSmallIntegerField(null=True, blank=True)
 
+    # Set by PermitQuerySet.with_is_renewed().
+    is_renewed: bool
+
     objects = PermitQuerySet.as_manager()
 
     class Meta:

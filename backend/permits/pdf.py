@@ -7,10 +7,12 @@ from tempfile import TemporaryDirectory
 import noto_cjk_sans_jp_regular
 import pymupdf_fonts
 import segno
+from anyascii import anyascii
 from django.conf import settings
 from django.utils import timezone
 from django.utils.dateformat import format as format_date
 from fpdf import FPDF
+from fpdf.fonts import TTFFont
 
 from permits.check_texts import INVALID_BANNERS
 from permits.models import Permit
@@ -57,17 +59,18 @@ class PermitDocument(FPDF):
         self.add_font(font_name, fname=path)
 
     def has_glyph(self, character: str) -> bool:
-        return any(ord(character) in font.cmap for name, font in self.fonts.items() if name != LABEL_FONT)
+        fonts = (font for name, font in self.fonts.items() if name != LABEL_FONT)
+        return any(isinstance(font, TTFFont) and ord(character) in font.cmap for font in fonts)
 
     def prepare_text(self, text: str) -> str:
-        """Load the fallback fonts that text needs, and spell out the code point of a character that none covers."""
+        """Load the fallback fonts that text needs, and transliterate the characters that none covers."""
         text = unicodedata.normalize("NFC", " ".join(text.split()))
         for font_name in [SCRIPT_FONT, CJK_FONT]:
             if font_name not in self.fonts and not all(map(self.has_glyph, text)):
                 self.load_font(font_name)
                 self.set_fallback_fonts([name for name in self.fonts if name not in (MAIN_FONT, LABEL_FONT)])
                 self.set_text_shaping(True)
-        return "".join(character if self.has_glyph(character) else f"[U+{ord(character):04X}]" for character in text)
+        return "".join(character if self.has_glyph(character) else anyascii(character) for character in text)
 
     def draw_text(
         self, text: str, *, size: float, width: float = CONTENT_WIDTH, align: str = "L", color: str = TEXT_COLOR
@@ -105,7 +108,7 @@ class PermitDocument(FPDF):
             self.set_xy(MARGIN + column_index * width, top)
             self.draw_note(label, width=width)
             # The type shrinks with the length, so that the longest name still fits on the page.
-            size = max(5, min(14, 100 / len(self.prepare_text(value)) ** 0.5))
+            size = max(5, min(14, 140 / (len(self.prepare_text(value)) + 1) ** 0.5))
             self.draw_text(value, size=size, width=width - 4)
             bottom = max(bottom, self.y)
         self.set_xy(MARGIN, bottom + 3)

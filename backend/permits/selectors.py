@@ -3,16 +3,16 @@ from uuid import UUID
 
 from django.db.models import F, FilteredRelation, Q, QuerySet
 
-from permits.models import Permit
+from permits.models import Permit, PermitQuerySet
 
 # The applications app is a higher layer, so its status values cannot be imported.
 OPEN_RENEWAL_STATUSES = ["draft", "awaiting_payment", "under_review", "info_requested"]
 
 
-def get_permit_rows() -> QuerySet[Permit, Any]:
+def get_permit_rows(permits: PermitQuerySet) -> QuerySet[Permit, Any]:
     """Return the dictionaries that PermitSerializer takes."""
     return (
-        Permit.objects.with_is_renewed()
+        permits.with_is_renewed()
         .annotate(open_renewal=FilteredRelation("renewals", condition=Q(renewals__status__in=OPEN_RENEWAL_STATUSES)))
         .values(
             "id",
@@ -41,4 +41,4 @@ def get_permit_rows() -> QuerySet[Permit, Any]:
 
 
 def get_permit_row(permit_id: UUID) -> dict[str, Any]:
-    return get_permit_rows().get(id=permit_id)
+    return get_permit_rows(Permit.objects.all()).get(id=permit_id)

@@ -13,7 +13,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.permissions import IsOperator
+from accounts.permissions import IsOperator, get_request_user
+from common.api import validate_input
 from permits.models import Permit
 from permits.selectors import get_permit_rows
 from permits.serializers import PermitListQuerySerializer, PermitSerializer
@@ -25,12 +26,14 @@ class PermitListView(ListAPIView):
 
     permission_classes = [IsOperator]
     serializer_class = PermitSerializer
+    filter_backends = []
 
     def get_queryset(self) -> QuerySet[Permit, Any]:
-        query = PermitListQuerySerializer(data=self.request.query_params)
-        query.is_valid(raise_exception=True)
-        rows = get_permit_rows().filter(owner_id=self.request.user.pk).order_by("-issued_at", "-id")
-        match query.validated_data.get("scope"):
+        query = validate_input(PermitListQuerySerializer, self.request.query_params)
+        rows = get_permit_rows(Permit.objects.filter(owner=get_request_user(self.request))).order_by(
+            "-issued_at", "-id"
+        )
+        match query.get("scope"):
             case "current":
                 return rows.filter(valid_to__gte=timezone.localdate())
             case "past":
@@ -40,8 +43,8 @@ class PermitListView(ListAPIView):
 
 class PermitDetailView(APIView):
     @extend_schema(responses=PermitSerializer)
-    def get(self, request: Request, permit_id: UUID) -> Response:
-        row = get_object_or_404(get_permit_rows().filter_visible_to(request.user), id=permit_id)
+    def get(self, request: Request, pk: UUID) -> Response:
+        row = get_object_or_404(get_permit_rows(Permit.objects.filter_visible_to(get_request_user(request))), pk=pk)
         return Response(PermitSerializer(row).data)
 
 
@@ -51,12 +54,12 @@ class PermitPdfView(APIView):
         return super().perform_content_negotiation(request, force=True)
 
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
-    def get(self, request: Request, permit_id: UUID) -> HttpResponse:
+    def get(self, request: Request, pk: UUID) -> HttpResponse:
         """The permit's details and QR code on one A4 page."""
         # Imported on first use: the PDF and font libraries would add to every process's start-up time and memory.
         from permits.pdf import render_permit_pdf
 
-        permit = get_object_or_404(Permit.objects.filter_visible_to(request.user), id=permit_id)
+        permit = get_object_or_404(Permit.objects.filter_visible_to(get_request_user(request)), pk=pk)
         disposition = content_disposition_header(as_attachment=True, filename=f"{permit.number}.pdf")
         headers = {"Content-Disposition": disposition}
         return HttpResponse(render_permit_pdf(permit), content_type="application/pdf", headers=headers)

@@ -1,6 +1,6 @@
 import pytest
 
-from accounts.tests.factories import ReviewerFactory
+from accounts.models import User
 from permits.tests.factories import PermitFactory
 
 pytestmark = pytest.mark.django_db
@@ -8,7 +8,7 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def administrator_client(client):
-    client.force_login(ReviewerFactory(is_staff=True, is_superuser=True), "django.contrib.auth.backends.ModelBackend")
+    client.force_login(User.objects.create_superuser("administrator@example.test"))
     return client
 
 

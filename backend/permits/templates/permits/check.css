@@ -51,6 +51,7 @@ nav a[aria-current] {
   background: var(--tone);
   color: #ffffff;
   text-align: center;
+  text-wrap: balance;
 }
 .green {
   --tone: #15803d;
@@ -141,7 +142,8 @@ dd {
   font-size: 0.875rem;
   text-align: center;
 }
-.notice strong {
+.notice strong,
+.notice span {
   display: block;
 }
 .note {
@@ -149,6 +151,7 @@ dd {
   color: #5f6672;
   font-size: 0.8125rem;
   text-align: center;
+  text-wrap: balance;
 }
 button {
   width: 100%;
@@ -165,6 +168,13 @@ button:active {
   opacity: 0.8;
 }
 @media (max-height: 640px), (max-width: 340px) {
+  body {
+    padding: 0 16px 24px;
+    font-size: 0.9375rem;
+  }
+  dl div {
+    padding: 10px 0;
+  }
   .banner {
     padding: 16px;
   }

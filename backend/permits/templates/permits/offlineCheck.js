@@ -1,5 +1,3 @@
-/* global caches */
-
 // Verifies the signed fragment that permits/signing.py writes. docs/public-check.md specifies the format.
 const FORMAT_VERSION = '1';
 const SEGMENT_COUNT = 8;

@@ -1,5 +1,3 @@
-/* global caches, self */
-
 const CACHE_NAME = 'tsela-check';
 const OFFLINE_PAGE_URL = '/check/offline';
 const VERIFICATION_DATA_URL = '/check/verification-data';
