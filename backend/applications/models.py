@@ -5,12 +5,13 @@ from typing import Self
 from django.conf import settings
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Func, Q, Value
+from django.db.models import Func, Q, Subquery, Value
 from django.db.models.functions import Concat, Lower
 from django.utils import timezone
 
 from accounts.models import User
 from catalog.models import CURRENCY, BorderPost, Country, DocumentKind, PermitType
+from permits.models import Permit
 from vehicles.models import MAX_REGISTRATION_LENGTH, VIN_LENGTH, Vehicle, VehicleType
 
 DRAFT_STEP_COUNT = 5
@@ -65,7 +66,8 @@ class ApplicationQuerySet(models.QuerySet["Application"]):
             return self.none()
         # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
         if match := PERMIT_NUMBER_TOKEN.fullmatch(token):
-            return self.filter(permit__number="-".join(("cb", *match.groups())).upper())
+            number = "-".join(("cb", *match.groups())).upper()
+            return self.filter(permit=Subquery(Permit.objects.filter(number=number).values("pk")))
         # A token shorter than a trigram can use the index only when it is anchored to the start of a value.
         return self.filter(search_text__contains=token if len(token) >= TRIGRAM_LENGTH else f" {token}")
 
@@ -86,7 +88,7 @@ class Application(models.Model):
     entry_post = models.ForeignKey(BorderPost, models.PROTECT, null=True, blank=True, related_name="+", db_index=False)
     exit_post = models.ForeignKey(BorderPost, models.PROTECT, null=True, blank=True, related_name="+", db_index=False)
     start_date = models.DateField(null=True, blank=True)
-    renews_permit = models.ForeignKey("permits.Permit", models.PROTECT, null=True, blank=True, related_name="renewals")
+    renews_permit = models.ForeignKey(Permit, models.PROTECT, null=True, blank=True, related_name="renewals")
 
     # Copied at submit, so that later edits to the profile, the vehicle or the tariff do not change the record.
     business_name = models.CharField(max_length=120, blank=True)
@@ -103,7 +105,7 @@ class Application(models.Model):
     info_request = models.TextField(blank=True)
     info_requested_at = models.DateTimeField(null=True, blank=True)
     decision_reason = models.TextField(blank=True)
-    permit = models.OneToOneField("permits.Permit", models.PROTECT, null=True, blank=True, related_name="application")
+    permit = models.OneToOneField(Permit, models.PROTECT, null=True, blank=True, related_name="application")
     permit_number = models.CharField(max_length=32, blank=True)
 
     has_unread_for_operator = models.BooleanField(default=False)
