@@ -2159,12 +2159,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Rate limit reached
-  /api/permits/{permit_id}:
+  /api/permits/{id}:
     get:
       operationId: permits_retrieve
       parameters:
       - in: path
-        name: permit_id
+        name: id
         schema:
           type: string
           format: uuid
@@ -2210,13 +2210,13 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Rate limit reached
-  /api/permits/{permit_id}/pdf:
+  /api/permits/{id}/pdf:
     get:
       operationId: permits_pdf_retrieve
       description: The permit's details and QR code on one A4 page.
       parameters:
       - in: path
-        name: permit_id
+        name: id
         schema:
           type: string
           format: uuid
