@@ -10,12 +10,9 @@ from payments.models import Payment, Refund, RefundReason
 from payments.notifications import format_received_amount
 
 
-@admin.register(Payment)
-class PaymentAdmin(admin.ModelAdmin):
-    """Read-only: only the gateway's reports change a payment."""
+class ReadOnlyPaymentAdmin(admin.ModelAdmin):
+    """Only the gateway's reports change a payment."""
 
-    list_display: tuple[str, ...] = ("__str__", "application__business_name", "status", "received_amount", "created_at")
-    list_filter: tuple[Any, ...] = ("status",)
     list_select_related = ("application",)
     search_fields = ("gateway_ref__exact",)
     search_help_text = "Search by the gateway reference."
@@ -34,6 +31,12 @@ class PaymentAdmin(admin.ModelAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: Payment | None = None) -> bool:
         return False
+
+
+@admin.register(Payment)
+class PaymentAdmin(ReadOnlyPaymentAdmin):
+    list_display = ("__str__", "application__business_name", "status", "received_amount", "created_at")
+    list_filter = ("status",)
 
 
 class RefundStatusFilter(admin.SimpleListFilter):
@@ -55,7 +58,7 @@ class RefundStatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(Refund)
-class RefundAdmin(PaymentAdmin):
+class RefundAdmin(ReadOnlyPaymentAdmin):
     list_display = ("__str__", "application__business_name", "received_amount", "reason", "updated_at", "refunded_at")
     list_filter = (RefundStatusFilter,)
     actions = ("mark_refunded",)

@@ -11,7 +11,7 @@ const {
   getServerUrl,
   runProcesses,
   startStorage,
-  waitForApi,
+  waitForUrl,
 } = require('./localStack');
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -72,10 +72,11 @@ async function main() {
   await runBackendCommand(['python', 'manage.py', 'seed_database'], stack.environment);
 
   runProcesses({
-    ...getServerCommands(stack, { uvicornOptions: '--reload' }),
+    ...getServerCommands(stack, { uvicornOptions: '--reload --log-level warning' }),
     expo: getExpoCommand(stack, options.device),
   });
-  if (await waitForApi(stack)) {
+  const expoStatusUrl = `http://${stack.host}:${stack.ports.APP_PORT}/status`;
+  if ((await waitForUrl(`${getServerUrl(stack)}/api/health`)) && (await waitForUrl(expoStatusUrl))) {
     printAddresses(stack, options.device);
   }
 }

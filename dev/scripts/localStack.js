@@ -109,11 +109,11 @@ function runProcesses(commandsByName) {
   );
 }
 
-/** Resolves to false if the API has not answered within STARTUP_TIMEOUT_MS. */
-async function waitForApi(stack) {
+/** Resolves to false if `url` has not answered within STARTUP_TIMEOUT_MS. */
+async function waitForUrl(url) {
   const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
   while (!signal.aborted) {
-    const response = await fetch(`${getServerUrl(stack)}/api/health`, { signal }).catch(() => null);
+    const response = await fetch(url, { signal }).catch(() => null);
     if (response?.ok) {
       return true;
     }
@@ -130,5 +130,5 @@ module.exports = {
   getServerUrl,
   runProcesses,
   startStorage,
-  waitForApi,
+  waitForUrl,
 };

@@ -11,7 +11,7 @@ const {
   getServerCommands,
   runProcesses,
   startStorage,
-  waitForApi,
+  waitForUrl,
 } = require('../../dev/scripts/localStack');
 const { BUILD_DIRECTORY, MAIL_DIRECTORY, SERVER_URL, STACK } = require('./stack');
 
@@ -48,7 +48,7 @@ async function main() {
   // Beat is left out: a test runs a scheduled job itself, so none changes its records unasked.
   const { api, worker, gateway } = getServerCommands(STACK);
   runProcesses({ api, worker, gateway });
-  if (await waitForApi(STACK)) {
+  if (await waitForUrl(`${SERVER_URL}/api/health`)) {
     serveWebBuild();
   }
 }

@@ -4,6 +4,7 @@ import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime, time, timedelta
+from typing import cast
 from uuid import UUID
 
 from django.conf import settings
@@ -63,7 +64,7 @@ def get_or_create_pending_payment(application_id: UUID, *, return_url: str) -> P
         defaults={"return_url": return_url},
         create_defaults={
             "return_url": return_url,
-            "amount_cents": application.fee_cents,
+            "amount_cents": cast(int, application.fee_cents),
             "currency": application.currency,
             "expires_at": expires_at,
         },

@@ -82,3 +82,11 @@ def test_payment_cannot_be_edited(administrator_client, refund):
     response = administrator_client.post(f"/admin/payments/payment/{refund.pk}/change/", {"status": "failed"})
 
     assert response.status_code == 403
+
+
+def test_payment_is_found_by_its_gateway_reference(administrator_client):
+    payment, _ = PaymentFactory.create_batch(2)
+
+    response = administrator_client.get("/admin/payments/payment/", {"q": payment.gateway_ref})
+
+    assert list(response.context["cl"].result_list) == [payment]

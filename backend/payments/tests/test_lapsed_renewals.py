@@ -57,7 +57,7 @@ def test_unpaid_renewal_is_cancelled_after_the_last_day(renewal, time_machine):
     assert get_application_status(renewal) == "cancelled"
 
 
-def test_operator_is_told_of_the_cancellation_once(renewal, time_machine):
+def test_operator_is_notified_of_the_cancellation_once(renewal, time_machine):
     time_machine.move_to(LAPSE_TIME)
 
     close_lapsed_renewals()

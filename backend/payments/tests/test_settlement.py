@@ -112,7 +112,7 @@ def test_payment_after_cancellation_is_due_for_refund(operator_client, applicati
     assert Payment.objects.filter_refundable().get().refund_reason == "application_cancelled"
 
 
-def test_operator_is_told_of_a_refund(application, payment, report_status):
+def test_operator_is_notified_of_a_refund(application, payment, report_status):
     report_status(payment, "paid", amountCents=100)
 
     notification = application.owner.notifications.get()

@@ -1,5 +1,6 @@
 """Draws specimen certificates, so that the document viewer has realistic pages to show."""
 
+import unicodedata
 from functools import cache
 from io import BytesIO
 
@@ -22,6 +23,8 @@ def draw_text(
     canvas: ImageDraw.ImageDraw, position: tuple[int, int], text: str, *, size: int, color: str, anchor: str = "la"
 ) -> None:
     """Draw one line, in a smaller font if it would exceed the margins."""
+    # Pillow's built-in font has no accented letters.
+    text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
     text_width = load_font(size).getlength(text)
     scale = min(1.0, (PAGE_WIDTH - 2 * MARGIN) / max(text_width, 1))
     canvas.text(position, text, font=load_font(int(size * scale)), fill=color, anchor=anchor)

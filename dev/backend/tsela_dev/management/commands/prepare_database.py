@@ -28,7 +28,7 @@ def check_redis() -> None:
 
 def create_database(*, should_recreate: bool) -> None:
     name = connection.settings_dict["NAME"]
-    overrides = {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SECONDS}
+    overrides: dict[str, Any] = {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SECONDS}
     try:
         with psycopg.connect(**connection.get_connection_params() | overrides, autocommit=True) as server:
             if should_recreate:
