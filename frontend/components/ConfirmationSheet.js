@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useConnectivity } from '../hooks/useConnectivity';
 import { colors } from '../theme';
@@ -23,6 +24,7 @@ export default function ConfirmationSheet({
 }) {
   const { t } = useTranslation();
   const { isOffline } = useConnectivity();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isBlocked = Boolean(mutation) && isOffline;
 
   const footer = (
@@ -39,7 +41,7 @@ export default function ConfirmationSheet({
         isDisabled={isBlocked}
         onPress={onConfirm}
       />
-      <Button title={cancelTitle ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+      {!isKeyboardVisible && <Button title={cancelTitle ?? t('common.cancel')} variant="secondary" onPress={onClose} />}
     </>
   );
 

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tight },
-  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 1 },
 });

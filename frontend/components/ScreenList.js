@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../theme';
+import { spacing } from '../theme';
 import ErrorNotice from './ErrorNotice';
 import { RowGroupItem } from './RowGroup';
+import Spinner from './Spinner';
 
 function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <ActivityIndicator aria-label={t('common.loading')} color={colors.text} />;
+  if (query.isFetchingNextPage) return <Spinner />;
   return query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={() => query.fetchNextPage()} />;
 }
 

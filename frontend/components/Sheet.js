@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../theme';
@@ -14,10 +16,19 @@ const ENTRANCE_OFFSET = 120;
 export default function Sheet({ icon, tone, title, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal would otherwise stay on top of a screen that a tapped alert opens.
+  const isFocused = useIsFocused();
+  const scrollRef = useRef(null);
+
+  // A sheet's text field is its last content, and the keyboard shrinks the sheet from below.
+  function keepFieldVisible() {
+    if (KeyboardController.isVisible()) scrollRef.current.scrollToEnd();
+  }
 
   return (
     <Modal
       aria-label={title}
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,7 +47,12 @@ export default function Sheet({ icon, tone, title, footer, onClose, children }) 
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.medium }]}
         >
           <View style={styles.handle} />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            onLayout={keepFieldVisible}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {icon && <IconTile icon={icon} tone={tone} />}
             <AppText role="heading" variant="subtitle">
               {title}

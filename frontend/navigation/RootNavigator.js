@@ -33,6 +33,7 @@ const Stack = createNativeStackNavigator();
 
 // An alert for another record then opens a new screen, instead of changing the params of one that holds typed text.
 const getApplicationId = ({ params }) => params.applicationId;
+const getPermitId = ({ params }) => params.permitId;
 
 function ExternalTargetListener({ role }) {
   const navigation = useNavigation();
@@ -57,8 +58,8 @@ export default function RootNavigator() {
       <StatusBar style="dark" />
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {!isSignedIn && hasSavedPermits && <Stack.Screen name="SavedPermits" component={SavedPermitsScreen} />}
         {isSignedIn && !user && <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />}
+        {hasSavedPermits && <Stack.Screen name="SavedPermits" component={SavedPermitsScreen} />}
         {needsProfile && <Stack.Screen name="ProfileSetup" component={ProfileFormScreen} />}
         {role && (
           <Stack.Group>
@@ -82,7 +83,12 @@ export default function RootNavigator() {
         )}
         {role === 'reviewer' && <Stack.Screen name="Review" component={ReviewScreen} getId={getApplicationId} />}
         {(role === 'operator' || hasSavedPermits) && (
-          <Stack.Screen name="PermitDisplay" component={PermitDisplayScreen} options={{ animation: 'none' }} />
+          <Stack.Screen
+            name="PermitDisplay"
+            component={PermitDisplayScreen}
+            getId={getPermitId}
+            options={{ animation: 'none' }}
+          />
         )}
       </Stack.Navigator>
       {isReady && role && <ExternalTargetListener role={role} />}

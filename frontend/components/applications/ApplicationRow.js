@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { tones } from '../../theme';
+import { spacing, tones } from '../../theme';
 import { getApplicationRoute } from '../../utils/applications';
 import { joinDetails } from '../../utils/formatting';
 import { STEP_COUNT } from '../../utils/wizard';
@@ -19,19 +20,19 @@ export default function ApplicationRow({ application }) {
   return (
     <ListRow
       leading={<Flag country={application.country} />}
-      title={application.countryName ?? t('home.newApplication')}
+      title={
+        <View style={styles.titleRow}>
+          <AppText variant="strong">{application.countryName ?? t('home.newApplication')}</AppText>
+          <StatusChip status={application.status} />
+        </View>
+      }
       subtitle={joinDetails(
         application.kind === 'renewal' ? t('application.renewal') : typeName,
         application.registration,
+        isDraft && t('wizard.stepTitle', { step: application.draftStep, stepCount: STEP_COUNT }),
       )}
-      badge={<StatusChip status={application.status} />}
       onPress={() => navigation.navigate(...getApplicationRoute(application))}
     >
-      {isDraft && (
-        <AppText variant="captionStrong">
-          {t('wizard.stepTitle', { step: application.draftStep, stepCount: STEP_COUNT })}
-        </AppText>
-      )}
       {application.hasUnreadMessages && (
         <AppText variant="captionStrong" color={tones.info.text}>
           {t('messages.unread')}
@@ -40,3 +41,13 @@ export default function ApplicationRow({ application }) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+});

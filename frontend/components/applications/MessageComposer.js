@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useSendMessageMutation } from '../../hooks/useMessages';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getFieldMessages } from '../../utils/errors';
 import { formatInteger } from '../../utils/formatting';
 import ErrorNotice from '../ErrorNotice';
@@ -13,6 +13,7 @@ import DiscardChangesGuard from '../form/DiscardChangesGuard';
 import { controlStyles } from '../form/Field';
 import FieldError from '../form/FieldError';
 import IconButton from '../IconButton';
+import Spinner from '../Spinner';
 
 const MAX_BODY_LENGTH = 2000;
 
@@ -23,6 +24,11 @@ export default function MessageComposer({ applicationId, placeholder, inputRef }
   const [text, setText] = useState('');
   const body = text.trim();
   const excessLength = body.length - MAX_BODY_LENGTH;
+
+  function changeText(newText) {
+    if (sendMutation.isError) sendMutation.reset();
+    setText(newText);
+  }
 
   function sendMessage() {
     // What was typed while the request was in flight stays in the field.
@@ -40,11 +46,11 @@ export default function MessageComposer({ applicationId, placeholder, inputRef }
           aria-label={placeholder}
           placeholder={placeholder}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           style={styles.input}
         />
         {sendMutation.isPending ? (
-          <ActivityIndicator aria-label={t('messages.sending')} color={colors.text} style={styles.spinner} />
+          <Spinner label={t('messages.sending')} style={styles.spinner} />
         ) : (
           <IconButton
             icon="arrow-up"

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext';
 import { useAgencyDate } from '../../hooks/useAgencyDate';
@@ -13,6 +13,7 @@ import { joinDetails } from '../../utils/formatting';
 import AppText from '../AppText';
 import ErrorNotice from '../ErrorNotice';
 import SectionLabel from '../SectionLabel';
+import Spinner from '../Spinner';
 import TextButton from '../TextButton';
 import MessageComposer from './MessageComposer';
 
@@ -41,7 +42,7 @@ function MessageHistory({ query, role }) {
   if (!query.data) {
     if (isOffline) return <AppText color={colors.textMuted}>{t('messages.offline')}</AppText>;
     if (query.isError) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.text} />;
+    return <Spinner />;
   }
   return (
     <>

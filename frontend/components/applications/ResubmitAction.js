@@ -1,15 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResubmitApplicationMutation } from '../../hooks/useApplications';
+import { useDocumentUploads } from '../../hooks/useDocuments';
 import { useFeedback } from '../../hooks/useFeedback';
 import { getFieldMessages } from '../../utils/errors';
+import { describeUnfinishedUploads } from '../../utils/uploads';
 import ErrorNotice from '../ErrorNotice';
 import WriteButton from '../WriteButton';
 
-export default function ResubmitAction({ applicationId, isDisabled, onResubmitted }) {
+export default function ResubmitAction({ applicationId, onResubmitted }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const resubmitMutation = useResubmitApplicationMutation();
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const uploadMessage = describeUnfinishedUploads(useDocumentUploads(applicationId).uploads, t);
   const [fieldMessage] = Object.values(getFieldMessages(resubmitMutation.error));
 
   function handleSuccess() {
@@ -18,15 +23,19 @@ export default function ResubmitAction({ applicationId, isDisabled, onResubmitte
   }
 
   function resubmitApplication() {
-    resubmitMutation.mutate(applicationId, { onSuccess: handleSuccess });
+    setHasAttempted(true);
+    if (!uploadMessage) resubmitMutation.mutate(applicationId, { onSuccess: handleSuccess });
   }
 
   return (
     <>
-      <ErrorNotice error={resubmitMutation.error} message={fieldMessage} onRetry={resubmitApplication} />
+      <ErrorNotice
+        error={resubmitMutation.error}
+        message={(hasAttempted && uploadMessage) || fieldMessage}
+        onRetry={resubmitApplication}
+      />
       <WriteButton
         title={t('application.resubmit')}
-        isDisabled={isDisabled}
         isLoading={resubmitMutation.isPending}
         onPress={resubmitApplication}
       />

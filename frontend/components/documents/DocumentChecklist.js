@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
-import { useDeleteDocumentMutation, usePhotoCapture } from '../../hooks/useDocuments';
+import { useDeleteDocumentMutation, useDocumentUploads, usePhotoCapture } from '../../hooks/useDocuments';
 import { useFeedback } from '../../hooks/useFeedback';
 import { selectCurrentDocuments } from '../../utils/applications';
 import ConfirmationSheet from '../ConfirmationSheet';
@@ -28,14 +28,14 @@ function RemoveDocumentSheet({ applicationId, document, onClose }) {
   );
 }
 
-/** The editable documents of an application. `documentUploads` is the result of useDocumentUploads. */
-export default function DocumentChecklist({ application, documentUploads, isInitiallyExpanded, isFlagged }) {
+/** The editable documents of an application. `isFlagged` marks the missing ones as errors. */
+export default function DocumentChecklist({ application, isInitiallyExpanded, isFlagged }) {
   const { filePickers } = useServices();
   const { showError } = useFeedback();
   const { capturePhoto, recoveredPhoto, clearRecoveredPhoto } = usePhotoCapture(application.id);
   const [chosenCameraKind, setChosenCameraKind] = useState(null);
   const [documentToRemove, setDocumentToRemove] = useState(null);
-  const { uploads, startUpload, cancelUpload, retryUpload } = documentUploads;
+  const { uploads, startUpload, cancelUpload, retryUpload } = useDocumentUploads(application.id);
   const cameraKind = recoveredPhoto?.kind ?? chosenCameraKind;
 
   async function addFile(kind, source) {

@@ -71,6 +71,7 @@ export default function PhotoCaptureSheet({ kind, initialPhoto, capturePhoto, on
           <AppText color={colors.textMuted}>{t('camera.checkPhoto')}</AppText>
           <Image
             source={{ uri: photo.uri }}
+            accessible
             accessibilityLabel={t('camera.preview')}
             cachePolicy="none"
             contentFit="contain"

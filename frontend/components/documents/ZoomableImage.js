@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,14 +7,18 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 
 import { colors, radii, spacing } from '../../theme';
 import IconButton from '../IconButton';
+import Spinner from '../Spinner';
 
 const MIN_SCALE = 1;
 const MAX_SCALE = 6;
 const ZOOM_STEP = 2;
 
 /** A photo that zooms by pinch, double tap or buttons. It is cached in memory only, never on disk. */
-export default function ZoomableImage({ url, label, onError }) {
+export default function ZoomableImage({ initialUrl, label, onError }) {
   const { t } = useTranslation();
+  // The signed link is renewed every few minutes, which must not download a photo again while it is being read.
+  const [url] = useState(initialUrl);
+  const [isLoaded, setIsLoaded] = useState(false);
   const scale = useSharedValue(MIN_SCALE);
   const offset = useSharedValue({ x: 0, y: 0 });
   const frameSize = useSharedValue({ width: 0, height: 0 });
@@ -52,14 +57,17 @@ export default function ZoomableImage({ url, label, onError }) {
           <Animated.View style={[styles.fill, animatedStyle]}>
             <Image
               source={{ uri: url }}
+              accessible
               accessibilityLabel={label}
               cachePolicy="memory"
               contentFit="contain"
               allowDownscaling={false}
+              onLoad={() => setIsLoaded(true)}
               onError={onError}
               style={styles.fill}
             />
           </Animated.View>
+          {!isLoaded && <Spinner color={colors.onInverse} style={StyleSheet.absoluteFill} />}
         </View>
       </GestureDetector>
       <View style={styles.controls}>

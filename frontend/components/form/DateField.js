@@ -10,18 +10,19 @@ export default function DateField({ value, minimumDate, maximumDate, onChange, .
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
+  function togglePicker() {
+    // iOS shows an earlier value as minimumDate, and sends no event when that day is tapped.
+    if (value < minimumDate) onChange(minimumDate);
+    setIsOpen(!isOpen);
+  }
+
   function selectDate(date) {
     setIsOpen(false);
     onChange(date);
   }
 
   return (
-    <PickerField
-      icon="calendar-outline"
-      text={formatDateWithWeekday(value, t)}
-      onPress={() => setIsOpen(!isOpen)}
-      {...fieldProps}
-    >
+    <PickerField icon="calendar-outline" text={formatDateWithWeekday(value, t)} onPress={togglePicker} {...fieldProps}>
       {isOpen && (
         <DatePicker
           value={value}

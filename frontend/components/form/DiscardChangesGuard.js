@@ -12,6 +12,11 @@ export default function DiscardChangesGuard({ hasChanges }) {
 
   usePreventRemove(hasChanges, (event) => setBlockedAction(event.data.action));
 
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
   if (!blockedAction) return null;
   return (
     <ConfirmationSheet
@@ -21,7 +26,7 @@ export default function DiscardChangesGuard({ hasChanges }) {
       message={t('discard.message')}
       confirmTitle={t('discard.confirm')}
       cancelTitle={t('discard.cancel')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gutter,
   },
   fullField: { width: '100%' },
-  halfField: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  halfField: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -30,12 +30,15 @@ function RunningClock() {
 }
 
 function getValidityDate(permit, validity) {
-  if (validity === 'revoked') return getAgencyDate(permit.revokedAt);
+  // A revocation that the phone learned from an alert has no date until the permit is fetched.
+  if (validity === 'revoked') return permit.revokedAt && getAgencyDate(permit.revokedAt);
   return validity === 'expired' ? permit.validTo : permit.validFrom;
 }
 
 /** `t` translates into the official's language. */
 export default function ValidityBanner({ permit, validity, t }) {
+  const date = getValidityDate(permit, validity);
+
   return (
     <View style={[styles.banner, { backgroundColor: validityColors[validity] }]}>
       <Icon name={VALIDITY_ICONS[validity]} size={26} color={colors.onInverse} />
@@ -49,11 +52,7 @@ export default function ValidityBanner({ permit, validity, t }) {
       >
         {t(`permit.validity.${validity}`)}
       </AppText>
-      {validity === 'valid' ? (
-        <RunningClock />
-      ) : (
-        <BannerDetail>{formatDate(getValidityDate(permit, validity), t)}</BannerDetail>
-      )}
+      {validity === 'valid' ? <RunningClock /> : date && <BannerDetail>{formatDate(date, t)}</BannerDetail>}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -49,6 +51,7 @@ function Viewfinder({ isTorchOn, onVehicleScanned, onPermissionDenied }) {
 export default function LicenceDiscScanner({ onVehicleScanned, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isDenied, setIsDenied] = useState(false);
 
@@ -64,11 +67,13 @@ export default function LicenceDiscScanner({ onVehicleScanned, onClose }) {
   return (
     <Modal
       aria-label={t('scanner.title')}
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
     >
+      {!isDenied && <StatusBar style="light" />}
       <View
         style={[styles.page, isDenied && styles.deniedPage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ApplicationFacts from '../../components/applications/ApplicationFacts';
@@ -10,6 +10,7 @@ import OutcomeNotice from '../../components/applications/OutcomeNotice';
 import RequestCard from '../../components/applications/RequestCard';
 import ResubmitAction from '../../components/applications/ResubmitAction';
 import Timeline from '../../components/applications/Timeline';
+import UnreadMessageNotice from '../../components/applications/UnreadMessageNotice';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
@@ -62,9 +63,18 @@ export default function ApplicationDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { applicationId } = route.params;
   const applicationQuery = useApplicationQuery(applicationId);
+  const scrollRef = useRef(null);
   const messageInputRef = useRef(null);
   const application = applicationQuery.data;
-  if (!application) return <FallbackScreen title={t('application.title')} query={applicationQuery} />;
+  // The cached copy is still a draft when another phone submitted the application.
+  const isOutdatedDraft = application?.status === 'draft';
+  const { refetch } = applicationQuery;
+  useEffect(() => {
+    if (isOutdatedDraft) refetch();
+  }, [isOutdatedDraft, refetch]);
+
+  if (!application || isOutdatedDraft)
+    return <FallbackScreen title={t('application.title')} query={applicationQuery} />;
 
   const footerByStatus = {
     awaiting_payment: <UnpaidActions application={application} />,
@@ -84,6 +94,7 @@ export default function ApplicationDetailScreen({ navigation, route }) {
     <Screen
       title={t('application.title')}
       updatedAt={applicationQuery.dataUpdatedAt}
+      scrollRef={scrollRef}
       footer={footerByStatus[application.status]}
       onBack={() => navigation.goBack()}
     >
@@ -114,6 +125,7 @@ export default function ApplicationDetailScreen({ navigation, route }) {
           />
         </RequestCard>
       )}
+      <UnreadMessageNotice application={application} scrollRef={scrollRef} />
       <OutcomeNotice application={application} />
       <Timeline application={application} />
       <ApplicationFacts application={application} />

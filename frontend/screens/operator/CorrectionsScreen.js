@@ -11,7 +11,6 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SectionLabel from '../../components/SectionLabel';
 import { useApplicationQuery } from '../../hooks/useApplications';
-import { useDocumentUploads } from '../../hooks/useDocuments';
 import { formatRoute, joinDetails } from '../../utils/formatting';
 import { formatVehicleSummary } from '../../utils/vehicles';
 
@@ -20,14 +19,12 @@ export default function CorrectionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { applicationId } = route.params;
   const applicationQuery = useApplicationQuery(applicationId);
-  const documentUploads = useDocumentUploads(applicationId);
   const application = applicationQuery.data;
   if (!application) return <FallbackScreen title={t('corrections.title')} query={applicationQuery} />;
 
   const footer = (
     <ResubmitAction
       applicationId={applicationId}
-      isDisabled={documentUploads.uploads.length > 0}
       onResubmitted={() => navigation.popTo('ApplicationDetail', { applicationId })}
     />
   );
@@ -54,7 +51,7 @@ export default function CorrectionsScreen({ navigation, route }) {
         )}
       </RowGroup>
       <SectionLabel title={t('documents.title')} />
-      <DocumentChecklist isInitiallyExpanded application={application} documentUploads={documentUploads} />
+      <DocumentChecklist isInitiallyExpanded application={application} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import StatusChip from '../../components/applications/StatusChip';
 import Button from '../../components/Button';
 import DetailRow from '../../components/DetailRow';
 import ErrorNotice from '../../components/ErrorNotice';
+import FallbackScreen from '../../components/FallbackScreen';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -101,6 +102,8 @@ export default function PaymentScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  if (!application) return <FallbackScreen title={t('payment.title')} query={flow.applicationQuery} />;
+
   const footer = (
     <>
       <ErrorNotice error={flow.error} />
@@ -115,7 +118,7 @@ export default function PaymentScreen({ navigation, route }) {
   return (
     <Screen title={t('payment.title')} footer={footer} onClose={closePayment}>
       <StateView {...APPEARANCES[phase]} title={t(`payment.${phase}.title`)} message={t(`payment.${phase}.message`)}>
-        {application && <PaymentSummary application={application} />}
+        <PaymentSummary application={application} />
       </StateView>
     </Screen>
   );

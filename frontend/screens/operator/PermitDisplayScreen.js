@@ -55,10 +55,10 @@ export default function PermitDisplayScreen({ navigation, route }) {
   const translateForOfficial = i18n.getFixedT(language);
   const permit = permitQuery.data;
 
-  // A 401 removes the screens under this one, and leaves the permit open.
+  // A 401 removes the screens under this one, and leaves the permit open. The first route name is the start screen.
   function closePermit() {
     if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('SignIn');
+    else navigation.replace(navigation.getState().routeNames[0]);
   }
 
   if (!permit) {
@@ -85,7 +85,7 @@ export default function PermitDisplayScreen({ navigation, route }) {
       <ScrollView contentContainerStyle={styles.content}>
         <PermitTicket permit={permit} validity={validity} t={translateForOfficial} />
         <LastUpdatedLine updatedAt={permitQuery.dataUpdatedAt} today={today} t={translateForOfficial} />
-        {validity === 'revoked' && (
+        {Boolean(permit.revocationReason) && (
           <Notice
             tone="error"
             icon="ban-outline"

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ApplicationFacts from '../../components/applications/ApplicationFacts';
@@ -6,6 +7,7 @@ import MessageThread from '../../components/applications/MessageThread';
 import OutcomeNotice from '../../components/applications/OutcomeNotice';
 import RequestCard from '../../components/applications/RequestCard';
 import Timeline from '../../components/applications/Timeline';
+import UnreadMessageNotice from '../../components/applications/UnreadMessageNotice';
 import DocumentList from '../../components/documents/DocumentList';
 import FallbackScreen from '../../components/FallbackScreen';
 import Notice from '../../components/Notice';
@@ -19,6 +21,7 @@ import { isUndecided } from '../../utils/applications';
 export default function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const applicationQuery = useApplicationQuery(route.params.applicationId);
+  const scrollRef = useRef(null);
   const application = applicationQuery.data;
   if (!application) return <FallbackScreen title={t('review.title')} query={applicationQuery} />;
 
@@ -30,6 +33,7 @@ export default function ReviewScreen({ navigation, route }) {
     <Screen
       title={t('review.title')}
       updatedAt={applicationQuery.dataUpdatedAt}
+      scrollRef={scrollRef}
       footer={<ReviewActions application={application} />}
       onBack={() => navigation.goBack()}
     >
@@ -45,6 +49,7 @@ export default function ReviewScreen({ navigation, route }) {
       {isUndecided(application) && application.infoRequest ? (
         <RequestCard title={t('review.requestTitle')} text={application.infoRequest} />
       ) : null}
+      <UnreadMessageNotice application={application} scrollRef={scrollRef} />
       <OutcomeNotice application={application} />
       <ApplicationFacts application={application} />
       <ApplicantDetails application={application} />

@@ -69,7 +69,7 @@ export default function DocumentViewerScreen({ navigation, route }) {
         </StateView>
       )}
       {!isPdf && !hasImageFailed && (
-        <ZoomableImage key={failureCount} url={document.url} label={title} onError={handleImageError} />
+        <ZoomableImage key={failureCount} initialUrl={document.url} label={title} onError={handleImageError} />
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import Chip from '../../components/Chip';
 import ErrorNotice from '../../components/ErrorNotice';
 import FallbackScreen from '../../components/FallbackScreen';
 import ChoiceChip from '../../components/form/ChoiceChip';
-import ToggleRow from '../../components/form/ToggleRow';
+import SwitchListRow from '../../components/form/SwitchListRow';
 import ListRow from '../../components/ListRow';
 import AlertPermissionBanner from '../../components/notifications/AlertPermissionBanner';
 import RowGroup from '../../components/RowGroup';
@@ -85,7 +85,7 @@ export default function NotificationSettingsScreen({ navigation }) {
           badge={<Chip icon="lock-closed" title={t('settings.alwaysOn')} />}
         />
         {CATEGORIES_BY_ROLE[role].map((category) => (
-          <ToggleRow
+          <SwitchListRow
             key={category}
             title={t(`alertChannels.${category}`)}
             subtitle={t(`settings.hints.${role}.${category}`)}

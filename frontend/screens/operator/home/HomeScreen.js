@@ -1,5 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import SearchField from '../../../components/form/SearchField';
 import IconButton from '../../../components/IconButton';
@@ -39,6 +41,18 @@ export default function HomeScreen({ navigation }) {
   const inactivePermits = selectInactivePermits(permitsQuery.data ?? [], pastPermitsQuery.data ?? [], today);
   const applications = mergeApplicationLists(applicationsQuery.data, pastApplicationsQuery.data);
   const hasPermits = activePermits.length + inactivePermits.length > 0;
+
+  // Android's back button closes the search, as the header's button does.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSearchText(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching]),
+  );
 
   function renderEmptyState() {
     if (!permitsQuery.data) return <QueryFallback query={permitsQuery} />;

@@ -5,11 +5,10 @@ import DocumentChecklist from '../../../components/documents/DocumentChecklist';
 import ReusableDocumentsCard from '../../../components/documents/ReusableDocumentsCard';
 import { useDocumentUploads } from '../../../hooks/useDocuments';
 import { getMissingDocumentKinds } from '../../../utils/applications';
+import { describeUnfinishedUploads } from '../../../utils/uploads';
 import StepFrame, { ContinueAction, StepHeading } from './StepFrame';
 
-function getBlockingMessage(draft, uploads, t) {
-  if (uploads.length > 0)
-    return t(uploads.some((upload) => upload.error) ? 'documents.uploadFailed' : 'documents.uploadInProgress');
+function describeMissingDocuments(draft, t) {
   const missingNames = getMissingDocumentKinds(draft).map((kind) => t(`documentKinds.${kind}.name`));
   return missingNames.length > 0 && t('documents.missing', { names: missingNames.join(', ') });
 }
@@ -17,9 +16,9 @@ function getBlockingMessage(draft, uploads, t) {
 export default function DocumentsStep({ wizard }) {
   const { t } = useTranslation();
   const { draft } = wizard;
-  const documentUploads = useDocumentUploads(draft.id);
+  const { uploads } = useDocumentUploads(draft.id);
   const [hasAttempted, setHasAttempted] = useState(false);
-  const blockingMessage = getBlockingMessage(draft, documentUploads.uploads, t);
+  const blockingMessage = describeUnfinishedUploads(uploads, t) ?? describeMissingDocuments(draft, t);
 
   function saveDocumentsStep() {
     setHasAttempted(true);
@@ -35,7 +34,7 @@ export default function DocumentsStep({ wizard }) {
     >
       <StepHeading title={t('wizard.documents.title')} subtitle={t('documents.formats')} />
       {draft.reusableDocuments.length > 0 && <ReusableDocumentsCard application={draft} />}
-      <DocumentChecklist application={draft} documentUploads={documentUploads} isFlagged={hasAttempted} />
+      <DocumentChecklist application={draft} isFlagged={hasAttempted} />
     </StepFrame>
   );
 }

@@ -31,9 +31,10 @@ export default function WizardScreen({ navigation, route }) {
   const wizard = useWizard(applicationId, applicationQuery.data);
   const wasSubmittedElsewhere =
     Boolean(wizard.draft) && wizard.draft.status !== 'draft' && wizard.submitMutation.isIdle;
+  const isShowingStep = Boolean(catalogQuery.data) && !wasSubmittedElsewhere;
 
   // The header's back button and Android's both send GO_BACK, which moves to the previous step.
-  usePreventRemove(wizard.step > STEPS.permit && !wasSubmittedElsewhere, ({ data: { action } }) => {
+  usePreventRemove(isShowingStep && wizard.step > STEPS.permit, ({ data: { action } }) => {
     if (action.type === 'GO_BACK') wizard.openStep(wizard.step - 1);
     else navigation.dispatch(action);
   });

@@ -9,7 +9,7 @@ const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
 /** A switch whose whole row is the touch target. */
-export default function ToggleRow({ title, subtitle, isOn, isDisabled, onChange }) {
+export default function SwitchListRow({ title, subtitle, isOn, isDisabled, onChange }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.durationMs }) }],
   }));

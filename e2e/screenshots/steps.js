@@ -1,0 +1,35 @@
+const testAccounts = require('../../dev/testAccounts.json');
+const { signIn } = require('../support');
+
+function signInAs(page, accountName) {
+  return signIn(
+    page,
+    testAccounts.find(({ email }) => email.startsWith(`${accountName}@`)),
+  );
+}
+
+/** Returns the visible control with this role and name. A sheet's control comes last, so it wins over the screen's. */
+function getControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+}
+
+function pressControl(page, name, role) {
+  return getControl(page, name, role).click();
+}
+
+function openTab(page, name) {
+  return pressControl(page, new RegExp(`^${name}`), 'tab');
+}
+
+async function fillFields(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getControl(page, label, 'textbox').fill(value);
+  }
+}
+
+async function chooseFile(page, controlName, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, controlName)]);
+  await fileChooser.setFiles(file);
+}
+
+module.exports = { chooseFile, fillFields, getControl, openTab, pressControl, signInAs };
