@@ -36,7 +36,7 @@ function RestoredSessionProvider({ children }) {
   // Only a missing user makes the request's state visible, so a routine refetch renders no consumer again.
   const userError = user ? null : error;
   const isFetchingUser = !user && isFetching;
-  const hasSavedPermits = !isSignedIn && queryClient.getQueryData(queryKeys.currentPermits)?.length > 0;
+  const hasSavedPermits = !(isSignedIn && user) && queryClient.getQueryData(queryKeys.currentPermits)?.length > 0;
 
   useIncomingLinks(runtime);
 

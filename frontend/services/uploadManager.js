@@ -11,7 +11,7 @@ const FINAL_RESPONSE_TIMEOUT_MS = 90_000;
 
 /** Runs document uploads outside the screens, so that leaving a screen does not end one. */
 export function createUploadManager(runtime) {
-  const { uploader, filePickers } = runtime.services;
+  const { uploader, filePickers, crashReporter } = runtime.services;
   const store = createStore([]);
   let nextUploadId = 1;
 
@@ -69,7 +69,12 @@ export function createUploadManager(runtime) {
     if (!upload) return;
     store.setState(store.getState().filter(({ id }) => id !== uploadId));
     upload.abortController.abort();
-    filePickers.deleteFile(upload.file);
+    try {
+      filePickers.deleteFile(upload.file);
+    } catch (error) {
+      // Sign-out must continue; the file's directory is deleted at the next start.
+      crashReporter.recordError(error);
+    }
   }
 
   async function runUpload(uploadId) {

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { runCleanupTasks } from './cleanupTasks';
+import { resetPhoneState } from './phoneState';
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  resetPhoneState();
+  // Responses arrive over real sockets at any moment, so their renders cannot be inside act(); tests await them.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  await runCleanupTasks();
+  await AsyncStorage.clear();
+});
