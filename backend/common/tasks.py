@@ -3,6 +3,7 @@ from typing import Any
 from celery import Task
 from django.conf import settings
 from django.db import transaction
+from kombu.pools import producers
 
 from common.circuit_breaker import redis_circuit_breaker
 
@@ -17,8 +18,9 @@ def enqueue_on_commit(task: Task, *args: Any) -> None:
 
 
 def _publish_task(task: Task, args: tuple[Any, ...]) -> None:
-    # Celery's pooled connections retry for many seconds, which suits the worker but not a request.
+    # Celery's default connection retries for many seconds, which suits the worker but not a request.
     timeout_seconds = settings.REDIS_TIMEOUT_SECONDS
     options = {"max_retries": 0, "socket_timeout": timeout_seconds, "socket_connect_timeout": timeout_seconds}
-    with task.app.connection_for_write(transport_options=options) as connection:
-        task.apply_async(args, connection=connection, retry=False)  # type: ignore[call-arg]
+    producer_pool = producers[task.app.connection_for_write(transport_options=options)]
+    with producer_pool.acquire(block=True) as producer:
+        task.apply_async(args, producer=producer, retry=False)

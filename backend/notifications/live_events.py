@@ -24,7 +24,7 @@ def publish_to_user(user_id: UUID, event: dict[str, Any]) -> None:
 
 
 def publish_to_users(user_events: list[tuple[UUID, dict[str, Any]]]) -> None:
-    """Publish many `(user id, event)` pairs over one Redis connection."""
+    """Publish many `(user id, event)` pairs in one call."""
     send_to_groups_on_commit([build_group_message(get_user_group_name(pk), event) for pk, event in user_events])
 
 

@@ -96,7 +96,8 @@ def _close_unpaid_applications(applications: list[Application]) -> None:
 def _delete_log_entries(user: User) -> None:
     for model in (AccessAttempt, AccessFailureLog, AccessLog):
         model.objects.filter(username=user.email).delete()
-    LogEntry.objects.filter(object_id=str(user.id)).delete()
+    # An admin log entry about a sign-in record quotes the email between spaces.
+    LogEntry.objects.filter(Q(object_id=str(user.id)) | Q(object_repr__contains=f" {user.email} ")).delete()
 
 
 def _close_account(user: User) -> None:

@@ -65,8 +65,7 @@ class Route:
 
     def send_request(self, api_client, record, **overrides):
         method, path_template = self.operation.split()
-        record_id = getattr(record, "pk", None)
-        path = path_template.format(id=record_id, permit_id=record_id)
+        path = path_template.format(id=getattr(record, "pk", None))
         return getattr(api_client, method.lower())(path, {**self.build_data(record), **overrides})
 
 
@@ -161,8 +160,8 @@ ROUTES = [
     Route("POST /api/messages", OWNER_OR_REVIEWER, create_thread, build_reference(body="Hello.")),
     Route("POST /api/messages/read", OWNER_OR_REVIEWER, create_thread, build_reference()),
     Route("GET /api/permits", ANY_OPERATOR, create_expiring_permit),
-    Route("GET /api/permits/{permit_id}", OWNER_OR_REVIEWER, create_expiring_permit),
-    Route("GET /api/permits/{permit_id}/pdf", OWNER_OR_REVIEWER, create_expiring_permit),
+    Route("GET /api/permits/{id}", OWNER_OR_REVIEWER, create_expiring_permit),
+    Route("GET /api/permits/{id}/pdf", OWNER_OR_REVIEWER, create_expiring_permit),
     Route("POST /api/permits/{id}/renew", OWNER, create_expiring_permit),
     Route("POST /api/permits/{id}/surrender", OWNER, create_expiring_permit),
     Route("POST /api/permits/{id}/revoke", REVIEWER, create_expiring_permit, {"reason": "Withdrawn."}),

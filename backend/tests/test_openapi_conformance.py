@@ -33,6 +33,8 @@ ROUTE_CALLERS = [
 def schema():
     api_schema = schemathesis.openapi.from_path(OPENAPI_PATH)
     api_schema.app = application
+    # test_access.py covers missing tokens. Generated ones would stop requests at the 401.
+    api_schema.config.generation.update(with_security_parameters=False)
     return api_schema
 
 

@@ -2,6 +2,7 @@ from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
+from axes.models import AccessLog
 from django.core import mail
 from django.db import connection
 from django.utils import timezone
@@ -12,6 +13,7 @@ from accounts.tests.clients import create_api_client
 from accounts.tests.factories import OperatorFactory
 from applications.models import Application, PendingUpload, Status
 from applications.tests.factories import ApplicationFactory, DocumentFactory, MessageFactory
+from payments.services.checkout import start_payment
 from payments.tests.factories import PaymentFactory
 
 pytestmark = pytest.mark.django_db
@@ -90,6 +92,25 @@ def test_no_personal_detail_remains_in_database(requester, run_clearing, client,
     run_clearing()
 
     assert find_tables_containing(PERSONAL_TEXTS) == set()
+
+
+def test_admin_log_of_deleted_sign_in_record_is_cleared(run_clearing, client, administrator_client):
+    submit_sign_in(client, EMAIL)
+    administrator_client.post(
+        f"/admin/axes/accesslog/{AccessLog.objects.get(username=EMAIL).id}/delete/", {"post": "yes"}
+    )
+    assert "django_admin_log" in find_tables_containing([EMAIL])
+
+    run_clearing()
+
+    assert find_tables_containing([EMAIL]) == set()
+
+
+def test_application_paid_at_gateway_blocks_clearing(requester, run_clearing, fake_gateway):
+    payment = start_payment(ApplicationFactory(owner=requester, awaiting_payment=True), return_url="tsela://payment")
+    fake_gateway.set_status(payment, "paid")
+
+    assert "A paid application is undecided" in run_clearing().text
 
 
 def test_encrypted_fields_are_cleared(requester, run_clearing):

@@ -79,6 +79,9 @@ STATIC_ROOT = None
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
 
+# Console mail goes to standard output. Through the worker's logger, its links would be redacted.
+CELERY_WORKER_REDIRECT_STDOUTS = False
+
 if os.environ.get("DEV_MAIL_DIRECTORY"):
     EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
     EMAIL_FILE_PATH = os.environ["DEV_MAIL_DIRECTORY"]
