@@ -1,3 +1,9 @@
+"""Output serializers for dictionaries, such as `.values()` rows, that have a key for each field's source.
+
+They give the same output as a standard serializer, but faster: the fields are built once for the class, and values are
+read by key. The fields therefore have no `context`, and a source cannot be dotted.
+"""
+
 from collections.abc import Callable
 from functools import cache
 from typing import Any
@@ -6,12 +12,6 @@ from common.serializers import CamelCaseSerializer
 
 
 class RowSerializer(CamelCaseSerializer):
-    """An output serializer for dictionaries, such as `.values()` rows, that have a key for each field's source.
-
-    It gives the same output as its base class, but faster: the fields are built once for the class, and
-    values are read by key. The fields therefore have no `context`, and a source cannot be dotted.
-    """
-
     def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
         output = {}
         for name, source, convert_value in list_field_converters(type(self)):

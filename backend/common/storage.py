@@ -38,7 +38,7 @@ def translate_storage_errors() -> Iterator[None]:
 def create_upload_link(file_key: str, max_size_bytes: int) -> UploadLink:
     """Sign a form POST that writes file_key. It can be sent repeatedly until it expires."""
     storage = cast(S3Storage, default_storage)
-    link: UploadLink = storage.connection.meta.client.generate_presigned_post(
+    link: UploadLink = storage.bucket.meta.client.generate_presigned_post(
         storage.bucket_name,
         file_key,
         Conditions=[["content-length-range", 1, max_size_bytes]],
@@ -48,7 +48,10 @@ def create_upload_link(file_key: str, max_size_bytes: int) -> UploadLink:
 
 
 def create_download_link(file_key: str) -> str:
-    return default_storage.url(file_key)
+    # Storage.url() builds a boto3 session of 18 MB in each thread. The bucket's client is shared and thread-safe.
+    storage = cast(S3Storage, default_storage)
+    parameters = {"Bucket": storage.bucket_name, "Key": file_key}
+    return storage.bucket.meta.client.generate_presigned_url("get_object", parameters, storage.querystring_expire)
 
 
 def read_file(file_key: str, max_size_bytes: int) -> bytes:

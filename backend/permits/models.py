@@ -7,6 +7,7 @@ from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateRangeField, RangeOperators
 from django.db import models
 from django.db.models import Exists, F, Func, OuterRef, Q, Value
+from django.db.models.functions import Concat
 from django.utils import timezone
 
 from accounts.models import User
@@ -22,10 +23,11 @@ class PermitStatus(models.TextChoices):
     REVOKED = "revoked"
 
 
-class PermitQuerySet(models.QuerySet["Permit"]):
-    def filter_visible_to(self, user: User) -> Self:
-        return self.all() if user.role == "reviewer" else self.filter(owner_id=user.pk)
+def build_visibility_filter(user: User) -> Q:
+    return Q() if user.is_reviewer else Q(owner_id=user.pk)
 
+
+class PermitQuerySet(models.QuerySet["Permit"]):
     def in_force_from(self, start_date: date) -> Self:
         """Filter to unrevoked permits that are valid on start_date or later."""
         return self.filter(valid_to__gte=start_date).exclude(status=PermitStatus.REVOKED)
@@ -85,8 +87,8 @@ class Permit(models.Model):
                 name="permit_no_overlap",
                 expressions=[
                     ("vehicle", RangeOperators.EQUAL),
-                    ("permit_type", RangeOperators.EQUAL),
-                    ("country_code", RangeOperators.EQUAL),
+                    # As two columns, the planner would scan this whole index to filter by a rare country.
+                    (Concat("permit_type", "country_code"), RangeOperators.EQUAL),
                     (
                         Func(
                             "valid_from", "valid_to", Value("[]"), function="daterange", output_field=DateRangeField()

@@ -1,18 +1,21 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from django.db.models import F, FilteredRelation, Q, QuerySet
 
-from permits.models import Permit, PermitQuerySet
+from accounts.models import User
+from permits.models import Permit, build_visibility_filter
 
 # The applications app is a higher layer, so its status values cannot be imported.
 OPEN_RENEWAL_STATUSES = ["draft", "awaiting_payment", "under_review", "info_requested"]
 
 
-def get_permit_rows(permits: PermitQuerySet) -> QuerySet[Permit, Any]:
-    """Return the dictionaries that PermitSerializer takes."""
+@cache
+def build_base_query() -> QuerySet[Permit, Any]:
+    """Built once, because resolving the joins costs more than running the query. Callers evaluate only a copy."""
     return (
-        permits.with_is_renewed()
+        Permit.objects.with_is_renewed()
         .annotate(open_renewal=FilteredRelation("renewals", condition=Q(renewals__status__in=OPEN_RENEWAL_STATUSES)))
         .values(
             "id",
@@ -40,5 +43,10 @@ def get_permit_rows(permits: PermitQuerySet) -> QuerySet[Permit, Any]:
     )
 
 
+def get_permit_rows(user: User) -> QuerySet[Permit, Any]:
+    """Return the permits that user may see, as the dictionaries that PermitSerializer takes."""
+    return build_base_query().filter(build_visibility_filter(user))
+
+
 def get_permit_row(permit_id: UUID) -> dict[str, Any]:
-    return get_permit_rows(Permit.objects.all()).get(id=permit_id)
+    return build_base_query().get(id=permit_id)

@@ -3,12 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from catalog.models import PermitType
-from common.serializers import CamelCaseSerializer
+from common.row_serializers import RowSerializer
 from permits.models import PermitStatus
 from permits.signing import build_public_check_url
 
 
-class PermitSerializer(CamelCaseSerializer):
+class PermitSerializer(RowSerializer):
     """A permit, with all that the app displays."""
 
     id = serializers.UUIDField()

@@ -15,7 +15,8 @@ from rest_framework.views import APIView
 
 from accounts.permissions import IsOperator, get_request_user
 from common.api import validate_input
-from permits.models import Permit
+from permits.models import Permit, build_visibility_filter
+from permits.pdf import render_permit_pdf
 from permits.selectors import get_permit_rows
 from permits.serializers import PermitListQuerySerializer, PermitSerializer
 
@@ -30,9 +31,7 @@ class PermitListView(ListAPIView):
 
     def get_queryset(self) -> QuerySet[Permit, Any]:
         query = validate_input(PermitListQuerySerializer, self.request.query_params)
-        rows = get_permit_rows(Permit.objects.filter(owner=get_request_user(self.request))).order_by(
-            "-issued_at", "-id"
-        )
+        rows = get_permit_rows(get_request_user(self.request)).order_by("-issued_at", "-id")
         match query.get("scope"):
             case "current":
                 return rows.filter(valid_to__gte=timezone.localdate())
@@ -44,7 +43,7 @@ class PermitListView(ListAPIView):
 class PermitDetailView(APIView):
     @extend_schema(responses=PermitSerializer)
     def get(self, request: Request, pk: UUID) -> Response:
-        row = get_object_or_404(get_permit_rows(Permit.objects.filter_visible_to(get_request_user(request))), pk=pk)
+        row = get_object_or_404(get_permit_rows(get_request_user(request)), pk=pk)
         return Response(PermitSerializer(row).data)
 
 
@@ -56,10 +55,7 @@ class PermitPdfView(APIView):
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     def get(self, request: Request, pk: UUID) -> HttpResponse:
         """The permit's details and QR code on one A4 page."""
-        # Imported on first use: the PDF and font libraries would add to every process's start-up time and memory.
-        from permits.pdf import render_permit_pdf
-
-        permit = get_object_or_404(Permit.objects.filter_visible_to(get_request_user(request)), pk=pk)
+        permit = get_object_or_404(Permit, build_visibility_filter(get_request_user(request)), pk=pk)
         disposition = content_disposition_header(as_attachment=True, filename=f"{permit.number}.pdf")
         headers = {"Content-Disposition": disposition}
         return HttpResponse(render_permit_pdf(permit), content_type="application/pdf", headers=headers)
