@@ -1,6 +1,7 @@
 """Builds the dictionaries that the application serializers take."""
 
 from datetime import timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -60,14 +61,20 @@ DETAIL_FIELDS = (
 )
 
 
-def get_annotated_applications(user: User) -> ApplicationQuerySet:
+@cache
+def build_base_query(*, is_reviewer: bool) -> ApplicationQuerySet:
+    """Built once, because resolving the joins costs more than running the query. Callers evaluate only a copy."""
     live_registration = When(status__in=EDITABLE_STATUSES, vehicle__deleted_at=None, then="vehicle__registration")
-    return Application.objects.filter_visible_to(user).annotate(
+    return Application.objects.annotate(
         country_name=F("country__name"),
-        current_registration=F("registration") if user.is_reviewer else Case(live_registration, default="registration"),
-        has_unread_messages=F("has_unread_for_reviewer" if user.is_reviewer else "has_unread_for_operator"),
+        current_registration=F("registration") if is_reviewer else Case(live_registration, default="registration"),
+        has_unread_messages=F("has_unread_for_reviewer" if is_reviewer else "has_unread_for_operator"),
         renewed_permit_valid_to=F("renews_permit__valid_to"),
     )
+
+
+def get_annotated_applications(user: User) -> ApplicationQuerySet:
+    return build_base_query(is_reviewer=user.is_reviewer).filter_visible_to(user)
 
 
 def get_application_rows(

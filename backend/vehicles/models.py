@@ -4,7 +4,7 @@ from typing import Self
 
 from django.conf import settings
 from django.db import models
-from django.db.models import Count, Exists, OuterRef, Q
+from django.db.models import Count, Exists, OuterRef, Q, Subquery
 
 MIN_GVM_KG = 500
 MAX_GVM_KG = 200_000
@@ -34,12 +34,12 @@ class VehicleQuerySet(models.QuerySet["Vehicle"]):
         return self.filter(owner_id=owner_id, deleted_at=None)
 
     def annotate_usage(self, today: date) -> Self:
-        with_open_application = Vehicle.objects.filter(
-            pk=OuterRef("pk"), applications__status__in=OPEN_APPLICATION_STATUSES
-        )
+        # Subqueries run only for the rows of a page. A join would aggregate the whole fleet first.
+        same_vehicle = Vehicle.objects.filter(pk=OuterRef("pk"))
+        permit_count = same_vehicle.annotate(count=Count("permits", filter=build_active_permit_filter(today)))
         return self.annotate(
-            active_permit_count=Count("permits", filter=build_active_permit_filter(today)),
-            has_open_application=Exists(with_open_application),
+            active_permit_count=Subquery(permit_count.values("count")),
+            has_open_application=Exists(same_vehicle.filter(applications__status__in=OPEN_APPLICATION_STATUSES)),
         )
 
 

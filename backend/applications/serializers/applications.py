@@ -1,15 +1,17 @@
+from django.utils.timezone import get_default_timezone
 from rest_framework import serializers
 
 from applications.models import Kind, Status
 from applications.serializers.documents import DocumentSerializer, ReusableDocumentSerializer
 from applications.serializers.fields import BlankAsNullChoiceField, BlankAsNullField
 from catalog.models import DocumentKind, PermitType
+from common.row_serializers import RowSerializer
 from common.serializers import CamelCaseSerializer
 from permits.serializers import PermitSerializer
 from vehicles.models import VehicleType
 
 
-class ApplicationSummarySerializer(CamelCaseSerializer):
+class ApplicationSummarySerializer(RowSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(Kind.choices)
     status = serializers.ChoiceField(Status.choices)
@@ -19,8 +21,9 @@ class ApplicationSummarySerializer(CamelCaseSerializer):
     registration = BlankAsNullField(source="current_registration")
     business_name = BlankAsNullField()
     draft_step = serializers.IntegerField()
-    submitted_at = serializers.DateTimeField(allow_null=True)
-    updated_at = serializers.DateTimeField()
+    # Naming the time zone saves a thread-local lookup for each value of a page.
+    submitted_at = serializers.DateTimeField(allow_null=True, default_timezone=get_default_timezone())
+    updated_at = serializers.DateTimeField(default_timezone=get_default_timezone())
     permit_id = serializers.UUIDField(allow_null=True)
     has_unread_messages = serializers.BooleanField()
     renewed_permit_valid_to = serializers.DateField(allow_null=True)

@@ -3,6 +3,7 @@ import uuid
 import django.contrib.postgres.constraints
 import django.contrib.postgres.fields.ranges
 import django.db.models.deletion
+import django.db.models.functions.text
 import django.utils.timezone
 from django.conf import settings
 from django.contrib.postgres.operations import BtreeGistExtension
@@ -89,8 +90,7 @@ class Migration(migrations.Migration):
                         condition=models.Q(("status", "revoked"), _negated=True),
                         expressions=[
                             ("vehicle", "="),
-                            ("permit_type", "="),
-                            ("country_code", "="),
+                            (django.db.models.functions.text.Concat("permit_type", "country_code"), "="),
                             (
                                 models.Func(
                                     "valid_from",
