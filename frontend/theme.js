@@ -77,3 +77,15 @@ export const motion = { durationMs: 220, pressedOpacity: 0.7 };
 
 /** Caps text scaling in fixed chrome (headers, tabs, the permit banner), so that content keeps its room. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+
+/** Text that is already large grows less than body text, as in the system's own type scale, so that words stay whole. */
+export const maxFontScales = {
+  display: 1.2,
+  title: 1.3,
+  subtitle: 1.3,
+  heading: 1.6,
+  control: 1.5,
+  strong: 1.6,
+  chip: 1.6,
+  label: 1.6,
+};

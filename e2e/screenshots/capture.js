@@ -76,6 +76,9 @@ async function capturePage(page, name) {
 /** Waits for `expectedText`, then captures the app at both phone sizes and with large text, and runs axe-core. */
 async function captureScreen(page, name, expectedText, { isLong = false } = {}) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  // The stand-in for system alerts would cover the header.
+  const dismissButton = page.getByRole('button', { name: 'Dismiss alert' });
+  await dismissButton.evaluateAll((buttons) => buttons.forEach((button) => button.click()));
   await saveScreenshot(page, name, LARGE_PHONE, {});
   await checkAccessibility(page, name);
   if (isLong) await saveScreenshot(page, name, TALL_PHONE, {});

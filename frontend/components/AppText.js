@@ -1,7 +1,13 @@
 import { Text } from 'react-native';
 
-import { colors, typography } from '../theme';
+import { colors, maxFontScales, typography } from '../theme';
 
 export default function AppText({ variant = 'body', color = colors.text, align, style, ...textProps }) {
-  return <Text style={[typography[variant], { color, textAlign: align }, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      style={[typography[variant], { color, textAlign: align }, style]}
+      {...textProps}
+    />
+  );
 }

@@ -14,5 +14,5 @@ export default function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  cell: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '21%', maxWidth: '100%' },
 });

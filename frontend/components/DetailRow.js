@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.card,
     paddingVertical: spacing.medium,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

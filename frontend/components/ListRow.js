@@ -6,13 +6,15 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /**
- * A row with a title and a subtitle. `badge` wraps below the text when the row is narrow; `trailing` never does.
+ * A row with a title and a subtitle. `titleBadge` shares the title's line and `badge` sits beside both lines; each
+ * wraps when the row is narrow, and `trailing` never does.
  * With `onPress`, the whole row is one control, so neither may hold another.
  */
 export default function ListRow({
   leading,
   title,
   titleColor,
+  titleBadge,
   subtitle,
   badge,
   trailing,
@@ -27,13 +29,16 @@ export default function ListRow({
       {leading}
       <View style={styles.content}>
         <View style={styles.text}>
-          {typeof title === 'string' ? (
-            <AppText variant="strong" color={titleColor}>
-              {title}
-            </AppText>
-          ) : (
-            title
-          )}
+          <View style={styles.titleLine}>
+            {typeof title === 'string' ? (
+              <AppText variant="strong" color={titleColor} style={styles.title}>
+                {title}
+              </AppText>
+            ) : (
+              <View style={styles.title}>{title}</View>
+            )}
+            {titleBadge}
+          </View>
           {subtitle ? (
             <AppText variant="caption" color={colors.textMuted}>
               {subtitle}
@@ -58,5 +63,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tight },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+  title: { maxWidth: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 1 },
 });

@@ -29,7 +29,7 @@ export default function Notice({
             {message}
           </AppText>
         </View>
-        {action && <TextButton {...action} color={color} />}
+        {action && <TextButton {...action} color={color} style={styles.action} />}
       </View>
     </View>
   );
@@ -41,8 +41,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
     paddingHorizontal: 14,
+    paddingVertical: spacing.medium,
     borderRadius: radii.control,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
-  text: { flexGrow: 1, flexBasis: 130, paddingVertical: spacing.medium },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  // The touch target overlaps the notice's padding.
+  action: { marginVertical: -spacing.small },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAgencyDate } from '../../hooks/useAgencyDate';
-import { playSuccessHaptic } from '../../hooks/useFeedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentPermitsQuery } from '../../hooks/usePermits';
 import { useRequestDeletionMutation } from '../../hooks/useProfile';
 import { selectActivePermits } from '../../utils/permits';
@@ -9,12 +9,13 @@ import ConfirmationSheet from '../ConfirmationSheet';
 
 export default function DeletionRequestSheet({ onClose }) {
   const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
   const today = useAgencyDate();
   const deletionMutation = useRequestDeletionMutation();
   const activePermitCount = selectActivePermits(useCurrentPermitsQuery().data ?? [], today).length;
 
   function handleSuccess() {
-    playSuccessHaptic();
+    showSuccess(t('deletion.sent'));
     onClose();
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../theme';
+import { colors, MAX_CHROME_FONT_SCALE, radii } from '../../theme';
 import { formatNameInitials, maskIdNumber } from '../../utils/formatting';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
 import AppText from '../AppText';
@@ -29,7 +29,11 @@ export default function ProfileSummary({ profile, email }) {
               </AppText>
             </View>
           }
-          title={<AppText variant="heading">{profile.legalName}</AppText>}
+          title={
+            <AppText variant="heading" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              {profile.legalName}
+            </AppText>
+          }
           subtitle={profile.businessName}
           trailing={
             <IconButton
@@ -56,8 +60,8 @@ export default function ProfileSummary({ profile, email }) {
 
 const styles = StyleSheet.create({
   avatar: {
-    width: 56,
-    height: 56,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -15,7 +15,7 @@ export default function ApplicationHeading({ application }) {
       leading={<Flag country={application.country} width={42} />}
       title={<AppText variant="subtitle">{application.countryName}</AppText>}
       subtitle={joinDetails(t(`permitTypes.${application.permitType}.name`), renewalLabel, application.registration)}
-      badge={<StatusChip status={application.status} />}
+      titleBadge={<StatusChip status={application.status} />}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing, tones } from '../../theme';
+import { tones } from '../../theme';
 import { getApplicationRoute } from '../../utils/applications';
 import { joinDetails } from '../../utils/formatting';
 import { STEP_COUNT } from '../../utils/wizard';
@@ -20,12 +19,8 @@ export default function ApplicationRow({ application }) {
   return (
     <ListRow
       leading={<Flag country={application.country} />}
-      title={
-        <View style={styles.titleRow}>
-          <AppText variant="strong">{application.countryName ?? t('home.newApplication')}</AppText>
-          <StatusChip status={application.status} />
-        </View>
-      }
+      title={application.countryName ?? t('home.newApplication')}
+      titleBadge={<StatusChip status={application.status} />}
       subtitle={joinDetails(
         application.kind === 'renewal' ? t('application.renewal') : typeName,
         application.registration,
@@ -41,13 +36,3 @@ export default function ApplicationRow({ application }) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
-});

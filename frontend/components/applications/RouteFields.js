@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAgencyDate } from '../../hooks/useAgencyDate';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
 import { formatDate } from '../../utils/dateFormatting';
 import { addDaysToDate } from '../../utils/dates';
 import { HOME_COUNTRY } from '../../utils/phoneNumbers';
@@ -33,11 +33,11 @@ export default function RouteFields({ application, catalog, values, errors, onCh
     <>
       <Card style={styles.journey}>
         <Flag country={HOME_COUNTRY} />
-        <AppText variant="captionStrong" style={styles.countryName}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.countryName}>
           {t(`countries.${HOME_COUNTRY}`)}
         </AppText>
         <DashedLine color={colors.accent} />
-        <AppText variant="captionStrong" style={styles.countryName}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.countryName}>
           {countryName}
         </AppText>
         <Flag country={country} />

@@ -14,9 +14,9 @@ export default function InactivePermitRow({ permit, today, onPress }) {
   return (
     <ListRow
       leading={<Flag country={permit.country} />}
-      title={joinDetails(permit.countryName, permit.registration)}
-      subtitle={permit.number}
-      badge={<Chip tone="error" icon={VALIDITY_ICONS[validity]} title={t(`permit.validity.${validity}`)} />}
+      title={permit.countryName}
+      subtitle={joinDetails(permit.registration, permit.number)}
+      titleBadge={<Chip tone="error" icon={VALIDITY_ICONS[validity]} title={t(`permit.validity.${validity}`)} />}
       onPress={onPress}
     />
   );

@@ -13,14 +13,6 @@ export default function ApplicantDetails({ application: { applicant, businessNam
 
   return (
     <>
-      <SectionLabel title={t('permit.vehicle')} />
-      <RowGroup>
-        <DetailRow label={t('vehicleForm.registration')} value={vehicle.registration} />
-        <DetailRow label={t('vehicleForm.vin')} value={vehicle.vin} />
-        <DetailRow label={t('vehicleForm.make')} value={joinDetails(vehicle.make, t(`vehicleTypes.${vehicle.type}`))} />
-        <DetailRow label={t('vehicleForm.gvmKg')} value={t('vehicles.mass', { mass: formatInteger(vehicle.gvmKg) })} />
-        <DetailRow label={t('vehicleForm.seats')} value={String(vehicle.seats)} />
-      </RowGroup>
       <SectionLabel title={t('review.applicant')} />
       <RowGroup>
         <DetailRow label={t('review.business')} value={businessName} />
@@ -33,6 +25,14 @@ export default function ApplicantDetails({ application: { applicant, businessNam
         <DetailRow label={t('account.email')} value={applicant?.email || notGiven} />
         <DetailRow label={t('account.regNumber')} value={applicant?.regNumber || notGiven} />
         <DetailRow label={t('account.taxNumber')} value={applicant?.taxNumber || notGiven} />
+      </RowGroup>
+      <SectionLabel title={t('permit.vehicle')} />
+      <RowGroup>
+        <DetailRow label={t('vehicleForm.registration')} value={vehicle.registration} />
+        <DetailRow label={t('vehicleForm.vin')} value={vehicle.vin} />
+        <DetailRow label={t('vehicleForm.make')} value={joinDetails(vehicle.make, t(`vehicleTypes.${vehicle.type}`))} />
+        <DetailRow label={t('vehicleForm.gvmKg')} value={t('vehicles.mass', { mass: formatInteger(vehicle.gvmKg) })} />
+        <DetailRow label={t('vehicleForm.seats')} value={String(vehicle.seats)} />
       </RowGroup>
     </>
   );

@@ -50,7 +50,11 @@ export default function QueueRow({ application, nowMs, onPress }) {
 
   return (
     <ListRow
-      title={application.businessName}
+      title={
+        <AppText variant="strong" numberOfLines={2}>
+          {application.businessName}
+        </AppText>
+      }
       subtitle={joinDetails(
         application.registration,
         t(`permitTypes.${application.permitType}.name`),

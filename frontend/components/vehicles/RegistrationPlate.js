@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, radii, spacing } from '../../theme';
+import { colors, fonts, MAX_CHROME_FONT_SCALE, radii, spacing } from '../../theme';
 import AppText from '../AppText';
 
 export default function RegistrationPlate({ registration }) {
   return (
     <View style={styles.plate}>
-      <AppText variant="strong" style={styles.text}>
+      <AppText variant="strong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.text}>
         {registration}
       </AppText>
     </View>

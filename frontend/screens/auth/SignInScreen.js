@@ -22,12 +22,10 @@ export default function SignInScreen({ navigation }) {
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <Logo />
-          <AppText variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-            {t('appName')}
-          </AppText>
+          <AppText variant="title">{t('appName')}</AppText>
         </View>
         <PermitIllustration />
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <AppText role="heading" variant="display">
           {t('signIn.title')}
         </AppText>
         {hasSavedPermits ? (
@@ -37,29 +35,34 @@ export default function SignInScreen({ navigation }) {
             {t('signIn.message')}
           </AppText>
         )}
-        <View style={styles.actions}>
-          <ErrorNotice error={signInError} />
-          <Button
-            title={t(isOffline ? 'signIn.offline' : 'signIn.action')}
-            icon={isOffline && 'cloud-offline-outline'}
-            isDisabled={isOffline}
-            isLoading={isSigningIn}
-            onPress={() => signIn()}
-          />
-          {hasSavedPermits ? (
-            <Button
-              title={t('signIn.savedPermits')}
-              icon="qr-code-outline"
-              variant="secondary"
-              onPress={() => navigation.navigate('SavedPermits')}
-            />
-          ) : (
-            <AppText variant="caption" color={colors.textMuted} align="center">
-              {t('signIn.hint')}
-            </AppText>
-          )}
-        </View>
       </ScrollView>
+      <View style={styles.actions}>
+        <ErrorNotice error={signInError} />
+        <Button
+          title={t(isOffline ? 'signIn.offline' : 'signIn.action')}
+          icon={isOffline && 'cloud-offline-outline'}
+          isDisabled={isOffline}
+          isLoading={isSigningIn}
+          onPress={() => signIn()}
+        />
+        {hasSavedPermits ? (
+          <Button
+            title={t('signIn.savedPermits')}
+            icon="qr-code-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('SavedPermits')}
+          />
+        ) : (
+          <AppText
+            variant="caption"
+            color={colors.textMuted}
+            align="center"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {t('signIn.hint')}
+          </AppText>
+        )}
+      </View>
     </SafeAreaView>
   );
 }
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
   content: { flexGrow: 1, gap: spacing.small, paddingHorizontal: spacing.section, paddingVertical: spacing.card },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  actions: { gap: spacing.medium, marginTop: spacing.card },
+  actions: { gap: spacing.medium, paddingHorizontal: spacing.section, paddingVertical: spacing.medium },
 });

@@ -51,9 +51,10 @@ export default function ReviewScreen({ navigation, route }) {
       ) : null}
       <UnreadMessageNotice application={application} scrollRef={scrollRef} />
       <OutcomeNotice application={application} />
-      <ApplicationFacts application={application} />
       <ApplicantDetails application={application} />
       <DocumentList documents={application.documents} />
+      <SectionLabel title={t('application.title')} />
+      <ApplicationFacts application={application} />
       <SectionLabel title={t('review.history')} />
       <Timeline application={application} />
       <MessageThread application={application} />

@@ -10,7 +10,6 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
@@ -26,12 +25,11 @@ function DeletionReceipt({ requestedAt }) {
   const { t } = useTranslation();
   const dueDate = formatDate(addDaysToDate(getAgencyDate(requestedAt), DELETION_PERIOD_DAYS), t);
   return (
-    <Notice
+    <ListRow
       role="alert"
-      tone="info"
-      icon="checkmark-circle-outline"
+      leading={<Icon name="checkmark-circle" color={colors.success} />}
       title={t('deletion.received')}
-      message={t('deletion.receivedMessage', { dueDate })}
+      subtitle={t('deletion.receivedMessage', { dueDate })}
     />
   );
 }
@@ -99,8 +97,8 @@ export default function AccountScreen({ navigation }) {
             onPress={() => setOpenSheet('deletion')}
           />
         )}
+        {profile?.deletionRequestedAt && <DeletionReceipt requestedAt={profile.deletionRequestedAt} />}
       </RowGroup>
-      {profile?.deletionRequestedAt && <DeletionReceipt requestedAt={profile.deletionRequestedAt} />}
       {openSheet === 'contact' && <AgencyContactSheet onClose={closeSheet} />}
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
       {openSheet === 'deletion' && <DeletionRequestSheet onClose={closeSheet} />}

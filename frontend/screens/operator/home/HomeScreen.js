@@ -85,7 +85,8 @@ export default function HomeScreen({ navigation }) {
     </>
   );
 
-  const sections = !isSearching && (
+  // The sections wait for the cards above them, so that they do not jump down when those arrive.
+  const sections = !isSearching && !permitsQuery.isLoading && (
     <>
       <RecentApplications applications={applications} query={applicationsQuery} />
       {inactivePermits.length > 0 && <PastPermitsLink />}
