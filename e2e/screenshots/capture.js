@@ -73,6 +73,12 @@ async function capturePage(page, name) {
   await checkAccessibility(page, name);
 }
 
+async function captureEmail(page, email, name) {
+  await page.goto('about:blank');
+  await page.setContent(email.html);
+  await capturePage(page, name);
+}
+
 /** Waits for `expectedText`, then captures the app at both phone sizes and with large text, and runs axe-core. */
 async function captureScreen(page, name, expectedText, { isLong = false } = {}) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
@@ -89,4 +95,4 @@ async function captureScreen(page, name, expectedText, { isLong = false } = {}) 
   await page.setViewportSize(LARGE_PHONE);
 }
 
-module.exports = { capturePage, captureScreen };
+module.exports = { captureEmail, capturePage, captureScreen };

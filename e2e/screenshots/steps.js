@@ -1,11 +1,12 @@
 const testAccounts = require('../../dev/testAccounts.json');
 const { signIn } = require('../support');
 
+function findTestAccount(accountName) {
+  return testAccounts.find(({ email }) => email.startsWith(`${accountName}@`));
+}
+
 function signInAs(page, accountName) {
-  return signIn(
-    page,
-    testAccounts.find(({ email }) => email.startsWith(`${accountName}@`)),
-  );
+  return signIn(page, findTestAccount(accountName));
 }
 
 /** Returns the visible control with this role and name. A sheet's control comes last, so it wins over the screen's. */
@@ -27,9 +28,15 @@ async function fillFields(page, valuesByLabel) {
   }
 }
 
+/** Fills and sends the form of a hosted page. */
+async function submitForm(page, valuesByLabel, buttonName) {
+  for (const [label, value] of Object.entries(valuesByLabel)) await page.getByLabel(label).first().fill(value);
+  await Promise.all([page.waitForEvent('load'), pressControl(page, buttonName)]);
+}
+
 async function chooseFile(page, controlName, file) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, controlName)]);
   await fileChooser.setFiles(file);
 }
 
-module.exports = { chooseFile, fillFields, getControl, openTab, pressControl, signInAs };
+module.exports = { chooseFile, fillFields, getControl, openTab, pressControl, signInAs, submitForm, findTestAccount };
