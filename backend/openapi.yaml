@@ -3172,10 +3172,6 @@ components:
   schemas:
     Agency:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         name:
           type: string
@@ -3189,10 +3185,6 @@ components:
       - phone
     Applicant:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         legalName:
           type: string
@@ -3219,10 +3211,6 @@ components:
       - taxNumber
     ApplicationDetail:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3418,10 +3406,6 @@ components:
       - vinConflicts
     ApplicationEvent:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3451,10 +3435,6 @@ components:
       - status
     ApplicationPayment:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3482,10 +3462,6 @@ components:
       - updatedAt
     ApplicationSummary:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3564,10 +3540,6 @@ components:
       - updatedAt
     ApplicationVehicle:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         registration:
           type: string
@@ -3596,10 +3568,6 @@ components:
       - vin
     ApplyAgainRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3607,10 +3575,6 @@ components:
           description: Chosen by the client, to make a retry safe.
     BorderPost:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         code:
           type: string
@@ -3624,10 +3588,6 @@ components:
       - name
     Catalog:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         permitTypes:
           type: array
@@ -3645,10 +3605,6 @@ components:
       - permitTypes
     CodeExchangeRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         code:
           type: string
@@ -3663,10 +3619,6 @@ components:
       - codeVerifier
     Country:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         code:
           type: string
@@ -3682,10 +3634,6 @@ components:
       - name
     DecisionRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         expectedVersion:
           type: integer
@@ -3695,10 +3643,6 @@ components:
       - expectedVersion
     DeletionReceipt:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         deletionRequestedAt:
           type: string
@@ -3707,10 +3651,6 @@ components:
       - deletionRequestedAt
     Document:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3757,10 +3697,6 @@ components:
       - uploadedAt
     Error:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         code:
           type: string
@@ -3778,10 +3714,6 @@ components:
       - message
     InformationRequestRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         expectedVersion:
           type: integer
@@ -3796,10 +3728,6 @@ components:
       - text
     LinkedDocument:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3850,10 +3778,6 @@ components:
       - url
     MarkReadRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         notificationIds:
           type: array
@@ -3863,10 +3787,6 @@ components:
           maxItems: 500
     Me:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3890,10 +3810,6 @@ components:
       - role
     Message:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -3920,10 +3836,6 @@ components:
       - sentAt
     NewDraftRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         permitType:
           enum:
@@ -3960,10 +3872,6 @@ components:
           description: Chosen by the client, to make a retry safe.
     NewMessageRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         applicationId:
           type: string
@@ -3981,10 +3889,6 @@ components:
       - body
     NewUploadRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         applicationId:
           type: string
@@ -4016,10 +3920,6 @@ components:
       - sizeBytes
     NewVehicleRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         registration:
           type: string
@@ -4062,10 +3962,6 @@ components:
       - vin
     Notification:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -4128,10 +4024,6 @@ components:
       - title
     NotificationPref:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         expiry:
           type: boolean
@@ -4157,10 +4049,6 @@ components:
       - required
     NotificationPrefRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         expiry:
           type: boolean
@@ -4251,10 +4139,6 @@ components:
           nullable: true
     PatchedDraftFieldsRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         permitType:
           enum:
@@ -4287,10 +4171,6 @@ components:
           minimum: 1
     PayRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         returnUrl:
           type: string
@@ -4301,10 +4181,6 @@ components:
       - returnUrl
     PaymentPage:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         paymentUrl:
           type: string
@@ -4313,10 +4189,6 @@ components:
       - paymentUrl
     PendingUpload:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -4418,10 +4290,6 @@ components:
       - vehicleId
     Profile:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         legalName:
           type: string
@@ -4456,10 +4324,6 @@ components:
       - regNumber
     ProfileRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         legalName:
           type: string
@@ -4493,10 +4357,6 @@ components:
       - regNumber
     PushTokenRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         pushToken:
           type: string
@@ -4506,10 +4366,6 @@ components:
       - pushToken
     QueueCounts:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         underReview:
           type: integer
@@ -4520,10 +4376,6 @@ components:
       - underReview
     RejectionRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         expectedVersion:
           type: integer
@@ -4538,10 +4390,6 @@ components:
       - reason
     ReusableDocument:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -4572,10 +4420,6 @@ components:
       - uploadedAt
     RevocationRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         reason:
           type: string
@@ -4585,10 +4429,6 @@ components:
       - reason
     Session:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         token:
           type: string
@@ -4599,10 +4439,6 @@ components:
       - user
     Tariff:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         permitType:
           enum:
@@ -4634,10 +4470,6 @@ components:
       - requiredDocumentKinds
     ThreadRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         applicationId:
           type: string
@@ -4646,10 +4478,6 @@ components:
       - applicationId
     UnreadCount:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         unreadCount:
           type: integer
@@ -4657,10 +4485,6 @@ components:
       - unreadCount
     UploadLink:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         url:
           type: string
@@ -4673,10 +4497,6 @@ components:
       - url
     ValidityPeriod:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         validFrom:
           type: string
@@ -4689,10 +4509,6 @@ components:
       - validTo
     Vehicle:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         id:
           type: string
@@ -4736,10 +4552,6 @@ components:
       - vin
     VehicleInputRequest:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         registration:
           type: string
@@ -4778,10 +4590,6 @@ components:
       - vin
     VinConflict:
       type: object
-      description: |-
-        Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-        `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
       properties:
         businessName:
           type: string

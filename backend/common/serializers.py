@@ -1,3 +1,9 @@
+"""Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
+
+`validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name. The base classes have no docstring,
+because every schema in openapi.yaml would inherit it as its description.
+"""
+
 from functools import cache
 from typing import Any
 
@@ -11,11 +17,6 @@ def convert_to_camel_case(name: str) -> str:
 
 
 class CamelCaseSerializer(serializers.Serializer):
-    """Fields are declared in snake_case and appear in JSON, errors and the schema in camelCase.
-
-    `validated_data`, `validate_<name>` and `get_<name>` keep the snake_case name.
-    """
-
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = {}
         for name, field in super().get_fields().items():

@@ -97,7 +97,6 @@ LOGGING = {
         "uvicorn.access": {"propagate": True},
         "axes": {"level": "WARNING"},
         "botocore": {"level": "WARNING"},
-        "fontTools": {"level": "ERROR"},
         "httpx": {"level": "WARNING"},
     },
 }
