@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +8,14 @@ import ConfirmationSheet from '../ConfirmationSheet';
 export default function DiscardChangesGuard({ hasChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasChanges, (event) => setBlockedAction(event.data.action));
+  usePreventRemove(hasChanges, (event) => {
+    // A screen above this one can try to close both. The question needs its own screen behind it.
+    if (!navigation.isFocused()) navigation.popTo(route.name, route.params);
+    setBlockedAction(event.data.action);
+  });
 
   function discardChanges() {
     setBlockedAction(null);
