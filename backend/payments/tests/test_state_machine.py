@@ -61,16 +61,18 @@ class PermitLifecycleMachine(RuleBasedStateMachine):
         self.reviewer = ReviewerFactory()
         self.vehicle = VehicleFactory()
 
-    @initialize(stage=strategies.sampled_from(["renewal", "second_attempt", "first_attempt"]))
+    @initialize(stage=strategies.sampled_from(["renewal", "paid_renewal", "second_attempt", "first_attempt"]))
     def advance_to_stage(self, stage):
         """Some runs start at a late stage, which a short random sequence seldom reaches."""
         self.submit_new_application()
         if stage == "second_attempt":
             self.finish_at_gateway(0, "failed", send_notification)
             self.act_as_operator(0, "pay")
-        elif stage == "renewal":
+        if stage in ("renewal", "paid_renewal"):
             self.pay_and_approve_newest_application()
             self.submit_renewal()
+        if stage == "paid_renewal":
+            self.finish_at_gateway(0, "paid", send_notification)
 
     def select_application(self, index):
         return select_record(Application.objects.order_by("-created_at"), index)
