@@ -1,14 +1,10 @@
 const path = require('node:path');
 
-const { withGradleProperties } = require('expo/config-plugins');
-
 const { version } = require('./package.json');
 
 const APP_ID = 'za.tsela.app';
 const CAMERA_PERMISSION_TEXT = 'Tsela uses the camera to photograph your documents and to scan licence discs.';
 const PHOTOS_PERMISSION_TEXT = 'Tsela attaches the photos that you choose to your permit application.';
-// AsyncStorage's default of 6 MB on Android holds about 4,000 permits with their vehicles.
-const ASYNC_STORAGE_SIZE_MB = 50;
 
 // Libraries and Expo's template declare these, and the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -19,7 +15,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'WRITE_EXTERNAL_STORAGE',
   'WRITE_SETTINGS',
 ].map((name) => `android.permission.${name}`);
 
@@ -36,15 +31,6 @@ function readServerUrl(isRelease) {
   return serverUrl;
 }
 
-function withAsyncStorageSize(config) {
-  const key = 'AsyncStorage_db_size_in_MB';
-  return withGradleProperties(config, (gradleConfig) => {
-    const otherProperties = gradleConfig.modResults.filter((property) => property.key !== key);
-    gradleConfig.modResults = [...otherProperties, { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) }];
-    return gradleConfig;
-  });
-}
-
 module.exports = () => {
   const isRelease = process.env.APP_VARIANT !== 'development';
   const notifeeDirectory = path.dirname(require.resolve('@notifee/react-native/package.json'));
@@ -56,7 +42,7 @@ module.exports = () => {
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
-    userInterfaceStyle: 'automatic',
+    userInterfaceStyle: 'light',
     icon: './assets/icon.png',
     extra: { serverUrl: readServerUrl(isRelease) },
     ios: {
@@ -103,7 +89,8 @@ module.exports = () => {
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: '#FFFFFF' }],
       ['./plugins/withNotificationIcon', { image: './assets/notification-icon.png' }],
-      withAsyncStorageSize,
+      ['./plugins/withAsyncStorageSize', { megabytes: 50 }],
+      './plugins/withLegacyCameraStorage',
     ],
   };
 };

@@ -20,7 +20,7 @@ function createPhoneProject(platform) {
       [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, configFile: BABEL_CONFIG_FILE }],
     },
     transformIgnorePatterns: [
-      ignoredPackagePattern.replace('(?!(', '(?!(@noble|country-flag-icons|'),
+      ignoredPackagePattern.replace('(?!(', '(?!(@noble|@notifee|country-flag-icons|'),
       ...otherIgnoredPatterns,
     ],
     // The Node build of axios reaches dev/fakeApi over real sockets.

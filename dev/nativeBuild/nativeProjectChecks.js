@@ -25,11 +25,18 @@ async function findAndroidProblems(androidDirectory) {
       .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
       .sort();
+  const storagePermission = document.manifest['uses-permission'].find(({ $ }) =>
+    $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
+  );
   const gradleProperties = fs.readFileSync(path.join(androidDirectory, 'gradle.properties'), 'utf8');
   const hasFile = (filePath) => fs.existsSync(path.join(mainDirectory, filePath));
 
   return findMismatches('Android project', {
-    permissions: [listPermissions(false), ['CAMERA', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE']],
+    permissions: [
+      listPermissions(false),
+      ['CAMERA', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'],
+    ],
+    "the storage permission's last API level": [storagePermission?.$['android:maxSdkVersion'], '28'],
     'the microphone block': [listPermissions(true).includes('RECORD_AUDIO'), true],
     allowBackup: [application['android:allowBackup'], 'false'],
     usesCleartextTraffic: [application['android:usesCleartextTraffic'], 'false'],
@@ -44,7 +51,10 @@ async function findAndroidProblems(androidDirectory) {
 
 function findIosProblems(iosDirectory) {
   const infoPlist = parsePlist(fs.readFileSync(path.join(iosDirectory, 'Tsela/Info.plist'), 'utf8'));
-  const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const xcodeProject = fs.readFileSync(path.join(iosDirectory, 'Tsela.xcodeproj/project.pbxproj'), 'utf8');
+  // expo-dev-client adds this key, with a build phase that deletes it from every build but Debug.
+  const isStripped = (key) => xcodeProject.includes(`Delete :${key}`);
+  const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription') && !isStripped(key));
 
   return findMismatches('Info.plist', {
     CFBundleDisplayName: [infoPlist.CFBundleDisplayName, 'Tsela'],

@@ -42,12 +42,21 @@ async function pickDocument() {
     : preparePhoto(uri);
 }
 
+async function takePhoto() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return pickDocument();
+  try {
+    return await preparePickedPhoto(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
+  } catch (error) {
+    // Up to Android 9, opening the camera also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return pickDocument();
+    throw error;
+  }
+}
+
 /** Each picker resolves to `{uri, mime, sizeBytes, name}`, or to null when the user cancels. */
 export const filePickers = {
-  async takePhoto() {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? preparePickedPhoto(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS)) : pickDocument();
-  },
+  takePhoto,
   pickPhoto: async () => preparePickedPhoto(await ImagePicker.launchImageLibraryAsync(IMAGE_OPTIONS)),
   pickDocument,
   getPendingPhoto: async () => preparePickedPhoto(await ImagePicker.getPendingResultAsync()),

@@ -97,6 +97,15 @@ test('the file picker opens when camera access is refused', async () => {
   });
 });
 
+test('the file picker opens when Android 9 refuses the storage permission that its camera needs', async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  getDocumentAsync.mockClear().mockResolvedValue({ canceled: true });
+
+  await filePickers.takePhoto();
+
+  expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+});
+
 test('cancelling the camera returns null', async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
