@@ -1,12 +1,17 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useConnectivity } from '../hooks/useConnectivity';
 import { spacing } from '../theme';
 import ErrorNotice from './ErrorNotice';
 import { RowGroupItem } from './RowGroup';
 import Spinner from './Spinner';
 
 function NextPageStatus({ query }) {
+  const { isOffline } = useConnectivity();
   if (query.isFetchingNextPage) return <Spinner />;
+  if (isOffline) return null;
+  // The first page can fail while the list shows rows from another query.
+  if (query.isLoadingError) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
   return query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={() => query.fetchNextPage()} />;
 }
 
@@ -47,7 +52,7 @@ export default function ScreenList({
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         <View style={styles.footer}>
-          {pagedQuery && <NextPageStatus query={pagedQuery} />}
+          {pagedQuery && data.length > 0 && <NextPageStatus query={pagedQuery} />}
           {footer}
         </View>
       }

@@ -18,7 +18,7 @@ export default function ApplicationListScreen({ navigation }) {
   const queryWithoutData = [currentQuery, pastQuery].find((query) => !query.data);
 
   const emptyState = queryWithoutData ? (
-    <QueryFallback query={queryWithoutData} />
+    <QueryFallback query={{ ...queryWithoutData, refetch: refreshProps.onRefresh }} />
   ) : (
     <StateView
       icon="documents-outline"
