@@ -78,7 +78,7 @@ export const motion = { durationMs: 220, pressedOpacity: 0.7 };
 /** Caps text scaling in fixed chrome (headers, tabs, the permit banner), so that content keeps its room. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 
-/** Text that is already large grows less than body text, as in the system's own type scale, so that words stay whole. */
+/** Body text and inputs scale without a limit. The other styles stop earlier, so that words stay whole in a row. */
 export const maxFontScales = {
   display: 1.2,
   title: 1.3,
@@ -86,6 +86,8 @@ export const maxFontScales = {
   heading: 1.6,
   control: 1.5,
   strong: 1.6,
+  caption: 1.7,
+  captionStrong: 1.6,
   chip: 1.6,
   label: 1.6,
 };

@@ -53,10 +53,10 @@ export default function DocumentKindCard({
           title={name}
           subtitle={describeFiles(documents, t)}
           trailing={
-            <>
+            <View style={styles.indicators}>
               <Icon name="checkmark-circle" size={22} color={colors.success} />
-              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color={colors.textMuted} />
-            </>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color={colors.textMuted} />
+            </View>
           }
           onPress={() => setIsExpanded(!isExpanded)}
         >
@@ -109,6 +109,13 @@ export default function DocumentKindCard({
 
 const styles = StyleSheet.create({
   empty: { borderStyle: 'dashed', borderColor: colors.disabled },
+  indicators: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
+    marginLeft: -spacing.small,
+    marginRight: -spacing.tight,
+  },
   flagged: { borderColor: colors.danger },
   actions: { gap: spacing.small, paddingBottom: 14 },
 });

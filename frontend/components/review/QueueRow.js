@@ -12,6 +12,8 @@ import ListRow from '../ListRow';
 
 const AGE_WARNING_DAYS = 3;
 const AGE_ERROR_DAYS = 7;
+// The three column names share one line on the smallest phone.
+const HEADER_MAX_FONT_SCALE = 1.15;
 const RENEWAL_WARNING_DAYS = 14;
 
 function getAgeColor(ageMs) {
@@ -30,13 +32,23 @@ export function QueueHeaderRow() {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText variant="label" color={colors.textMuted} style={styles.firstColumn}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        color={colors.textMuted}
+        style={styles.firstColumn}
+      >
         {t('queue.columns.application')}
       </AppText>
-      <AppText variant="label" color={colors.textMuted}>
+      <AppText variant="label" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} color={colors.textMuted}>
         {t('queue.columns.status')}
       </AppText>
-      <AppText variant="label" color={colors.textMuted} style={styles.ageColumn}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        color={colors.textMuted}
+        style={styles.ageColumn}
+      >
         {t('queue.columns.age')}
       </AppText>
     </View>
