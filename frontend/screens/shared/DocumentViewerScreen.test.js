@@ -1,0 +1,76 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { buildApplication, buildDocument, pressButton } from '../../testing';
+import { testQueryStates } from '../../testing/queryStates';
+import { findHeading, getButton, renderOpenApplication } from '../../testing/screenActions';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
+
+const LINK_ROUTE_NAME = 'GET /documents/:id';
+const photo = buildDocument({ kind: 'insurance' });
+const pdf = buildDocument({ kind: 'insurance', mime: 'application/pdf' });
+
+async function renderViewer(document, options) {
+  const app = await renderOpenApplication(buildApplication({ documents: [document] }), options);
+  await pressButton('Insurance');
+  return app;
+}
+
+async function failImageDownload() {
+  const image = await screen.findByLabelText('Insurance');
+  await act(async () => image.props.onError({ nativeEvent: { error: 'HTTP 403' } }));
+  await waitFor(() => expect(image).not.toBeOnTheScreen());
+}
+
+testQueryStates({
+  routeName: LINK_ROUTE_NAME,
+  renderScreen: (options) => renderViewer(pdf, options),
+  loadedText: 'Open PDF',
+});
+
+test('a photo loads from its signed link', async () => {
+  const { api } = await renderViewer(photo);
+
+  const image = await screen.findByLabelText('Insurance');
+
+  expect(image.props.source).toMatchObject([{ uri: `${api.serverUrl}/files/${photo.id}` }]);
+});
+
+test('a photo whose link has expired gets a new one without asking', async () => {
+  const { api } = await renderViewer(photo);
+
+  await failImageDownload();
+
+  expect(screen.getByLabelText('Insurance')).toBeOnTheScreen();
+  expect(api.getRequests(LINK_ROUTE_NAME)).toHaveLength(2);
+});
+
+test('a photo that fails twice loads again with Retry', async () => {
+  await renderViewer(photo);
+  await failImageDownload();
+  await failImageDownload();
+  await findHeading('This did not load');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Insurance')).toBeOnTheScreen();
+});
+
+test('a PDF opens from a fresh link', async () => {
+  const { api } = await renderViewer(pdf);
+
+  await pressButton('Open PDF');
+
+  await waitFor(() => expect(openBrowserAsync).toHaveBeenLastCalledWith(`${api.serverUrl}/files/${pdf.id}`));
+  expect(api.getRequests(LINK_ROUTE_NAME)).toHaveLength(2);
+});
+
+test('opening a PDF is disabled offline', async () => {
+  const app = await renderViewer(pdf);
+  await screen.findByText('Open PDF');
+
+  await app.setAirplaneMode(true);
+
+  expect(getButton('Open PDF')).toBeDisabled();
+});
