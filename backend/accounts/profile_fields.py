@@ -1,11 +1,12 @@
 """Normalizes what operators type or paste into the profile. Each error's code names its cause."""
 
 import re
-import unicodedata
 
 import phonenumbers
 from rest_framework.exceptions import ValidationError
 from stdnum import luhn
+
+from common.text import normalize_text
 
 ID_NUMBER_LENGTH = 13
 TAX_NUMBER_LENGTH = 10
@@ -13,13 +14,11 @@ DEFAULT_PHONE_REGION = "ZA"
 
 
 def remove_separators(text: str) -> str:
-    """Remove spaces, dashes and invisible format characters, and convert full-width forms to ASCII."""
-    characters = unicodedata.normalize("NFKC", text)
-    return "".join(c for c in characters if not c.isspace() and unicodedata.category(c) not in {"Pd", "Cf"})
+    return re.sub(r"[ -]", "", normalize_text(text))
 
 
 def normalize_id_number(text: str) -> str:
-    number = remove_separators(text).upper()
+    number = remove_separators(text)
     if not number:
         raise ValidationError("Enter your ID or passport number.", code="required")
     if not re.fullmatch(r"[A-Z0-9]+", number):

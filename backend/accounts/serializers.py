@@ -2,14 +2,10 @@ from rest_framework import serializers
 
 from accounts.models import OperatorProfile, Role
 from accounts.profile_fields import normalize_id_number, normalize_phone, normalize_tax_number
-from common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from common.serializers import CamelCaseModelSerializer, CamelCaseSerializer, build_required_messages
 
 # The limit on a number as typed, before its separators are removed.
 MAX_TYPED_NUMBER_LENGTH = 40
-
-
-def build_required_messages(message: str) -> dict[str, str]:
-    return {"required": message, "blank": message, "null": message}
 
 
 class ProfileSerializer(CamelCaseModelSerializer):

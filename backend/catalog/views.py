@@ -1,4 +1,3 @@
-from django.conf import settings
 from django.db.models import Prefetch
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -7,6 +6,7 @@ from rest_framework.views import APIView
 
 from catalog.models import BorderPost, Country, Tariff
 from catalog.serializers import CatalogSerializer
+from common.context_processors import get_agency_context
 
 
 class CatalogView(APIView):
@@ -17,6 +17,6 @@ class CatalogView(APIView):
         catalog = {
             "permit_types": Tariff.objects.all(),
             "countries": Country.objects.filter(is_active=True).prefetch_related(active_posts),
-            "agency": {"name": settings.AGENCY_NAME, "email": settings.AGENCY_EMAIL, "phone": settings.AGENCY_PHONE},
+            **get_agency_context(),
         }
         return Response(CatalogSerializer(catalog).data)

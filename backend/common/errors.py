@@ -30,6 +30,11 @@ class ServiceUnavailableError(exceptions.APIException):
     default_code = "service_unavailable"
 
 
+def build_id_conflict() -> ConflictError:
+    """The error for a client-chosen id that already identifies another record."""
+    return ConflictError("This could not be saved. Go back and start again.", code="id_conflict")
+
+
 def build_error_body(code: str, message: str, field_errors: dict[str, list[str]] | None = None) -> dict[str, Any]:
     return {"code": code, "message": message, "fieldErrors": field_errors or {}}
 

@@ -42,3 +42,12 @@ class ErrorSerializer(CamelCaseSerializer):
     code = serializers.CharField()
     message = serializers.CharField()
     field_errors = serializers.DictField(child=serializers.ListField(child=serializers.CharField()))
+
+
+def build_required_messages(message: str) -> dict[str, Any]:
+    """Return `error_messages` that give `message` for every form of a missing value."""
+    return dict.fromkeys(("required", "blank", "null", "invalid_choice"), message)
+
+
+def build_client_id_field() -> serializers.UUIDField:
+    return serializers.UUIDField(required=False, help_text="Chosen by the client, to make a retry safe.")

@@ -6,11 +6,12 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 
+from common.admin import ReadOnlyAdminMixin
 from payments.models import Payment, Refund, RefundReason
 from payments.notifications import format_received_amount
 
 
-class ReadOnlyPaymentAdmin(admin.ModelAdmin):
+class ReadOnlyPaymentAdmin(ReadOnlyAdminMixin, admin.ModelAdmin):
     """Only the gateway's reports change a payment."""
 
     list_select_related = ("application",)
@@ -22,15 +23,6 @@ class ReadOnlyPaymentAdmin(admin.ModelAdmin):
     @admin.display(description="Received")
     def received_amount(self, payment: Payment) -> str | None:
         return None if payment.received_cents is None else format_received_amount(payment)
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Payment | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Payment | None = None) -> bool:
-        return False
 
 
 @admin.register(Payment)

@@ -6,6 +6,7 @@ from django.urls import reverse
 from django.utils import timezone
 
 from accounts.models import User
+from common.dates import format_date
 from common.mail import send_styled_email
 from privacy.models import DeletionRequest
 
@@ -19,10 +20,9 @@ def send_deletion_reminders() -> None:
     oldest_request = due_requests.order_by("deletion_requested_at").first()
     if oldest_request is None:
         return
-    due_date = oldest_request.due_date
     body = (
         f"Data deletion requests that are overdue or due within {REMINDER_LEAD_TIME.days} days: "
-        f"{due_requests.count()}. The earliest due date is {due_date.day} {due_date:%B %Y}."
+        f"{due_requests.count()}. The earliest due date is {format_date(oldest_request.due_date)}."
     )
     for email in User.objects.filter(is_staff=True, is_active=True).values_list("email", flat=True):
         send_styled_email(

@@ -2,6 +2,15 @@ import factory
 
 from accounts.models import OperatorProfile, Role, User
 
+PROFILE_BODY = {
+    "legalName": "Sipho Dlamini",
+    "idNumber": "8503125999081",
+    "phone": "+27821234567",
+    "businessName": "Maloti Coaches",
+    "regNumber": "2018/999902/07",
+    "taxNumber": "0123456789",
+}
+
 
 class UserFactory(factory.django.DjangoModelFactory):
     """An operator who has not set up a profile."""

@@ -3,16 +3,7 @@ from django.db import connection
 
 from accounts.serializers import ProfileSerializer
 from accounts.tests.clients import create_api_client
-from accounts.tests.factories import UserFactory
-
-PROFILE = {
-    "legalName": "Sipho Dlamini",
-    "idNumber": "8503125999081",
-    "phone": "+27821234567",
-    "businessName": "Maloti Coaches",
-    "regNumber": "2018/999902/07",
-    "taxNumber": None,
-}
+from accounts.tests.factories import PROFILE_BODY, UserFactory
 
 
 def test_profile_is_null_before_setup(db):
@@ -22,31 +13,31 @@ def test_profile_is_null_before_setup(db):
 def test_put_creates_profile(db):
     api_client = create_api_client(UserFactory())
 
-    api_client.put("/api/profile", PROFILE)
+    api_client.put("/api/profile", PROFILE_BODY)
 
-    assert api_client.get("/api/me").json()["profile"] == {**PROFILE, "deletionRequestedAt": None}
+    assert api_client.get("/api/me").json()["profile"] == {**PROFILE_BODY, "deletionRequestedAt": None}
 
 
 def test_put_replaces_profile(operator_client):
-    assert operator_client.put("/api/profile", PROFILE).json()["businessName"] == "Maloti Coaches"
+    assert operator_client.put("/api/profile", PROFILE_BODY).json()["businessName"] == "Maloti Coaches"
 
 
 def test_all_fields_but_tax_number_are_required(operator_client):
     field_errors = operator_client.put("/api/profile", {}).json()["fieldErrors"]
 
-    assert set(field_errors) == set(PROFILE) - {"taxNumber"}
+    assert set(field_errors) == set(PROFILE_BODY) - {"taxNumber"}
 
 
 def test_identity_numbers_are_encrypted_in_database(operator_client):
-    operator_client.put("/api/profile", PROFILE)
+    operator_client.put("/api/profile", PROFILE_BODY)
 
     with connection.cursor() as cursor:
         cursor.execute("SELECT profile::text FROM accounts_operatorprofile profile")
         (row_text,) = cursor.fetchone()
 
-    assert PROFILE["businessName"] in row_text
-    assert PROFILE["idNumber"] not in row_text
-    assert PROFILE["regNumber"] not in row_text
+    assert PROFILE_BODY["businessName"] in row_text
+    assert PROFILE_BODY["idNumber"] not in row_text
+    assert PROFILE_BODY["regNumber"] not in row_text
 
 
 @pytest.mark.parametrize(
@@ -65,7 +56,7 @@ def test_identity_numbers_are_encrypted_in_database(operator_client):
     ],
 )
 def test_input_is_normalized(operator_client, field, text, expected):
-    assert operator_client.put("/api/profile", {**PROFILE, field: text}).json()[field] == expected
+    assert operator_client.put("/api/profile", {**PROFILE_BODY, field: text}).json()[field] == expected
 
 
 @pytest.mark.parametrize(
@@ -85,7 +76,7 @@ def test_input_is_normalized(operator_client, field, text, expected):
     ],
 )
 def test_error_names_cause(field, text, expected_code):
-    serializer = ProfileSerializer(data={**PROFILE, field: text})
+    serializer = ProfileSerializer(data={**PROFILE_BODY, field: text})
 
     assert not serializer.is_valid()
     assert {name: errors[0].code for name, errors in serializer.errors.items()} == {field: expected_code}

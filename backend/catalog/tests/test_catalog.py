@@ -1,6 +1,5 @@
 import pytest
 
-from accounts.models import User
 from catalog.models import BorderPost, Country, Tariff
 
 pytestmark = pytest.mark.django_db
@@ -53,11 +52,10 @@ def test_agency_contact_comes_from_settings(operator_client, settings):
     assert operator_client.get("/api/catalog").json()["agency"]["name"] == "Permit Office"
 
 
-def test_administrator_edits_tariff(client):
-    client.force_login(User.objects.create_superuser("admin@example.test"))
+def test_administrator_edits_tariff(administrator_client):
 
     form = {"fee_cents": 160_000, "required_document_kinds": ["id_copy"]}
-    client.post("/admin/catalog/tariff/goods/change/", form)
+    administrator_client.post("/admin/catalog/tariff/goods/change/", form)
 
     tariff = Tariff.objects.get(pk="goods")
     assert (tariff.fee_cents, tariff.required_document_kinds) == (160_000, ["id_copy"])

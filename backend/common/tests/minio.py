@@ -3,32 +3,23 @@
 import os
 import secrets
 import shutil
-import socket
 import subprocess
-import time
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager
 
 import boto3
 import httpx
 import pytest
 
+from common.tests.processes import find_free_port, wait_until
+
 STARTUP_TIMEOUT_SECONDS = 60
-POLL_INTERVAL_SECONDS = 0.1
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
-
-
-def wait_until_ready(endpoint_url, process):
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        with suppress(httpx.TransportError):
-            if httpx.get(f"{endpoint_url}/minio/health/cluster", trust_env=False).is_success:
-                return
-        time.sleep(POLL_INTERVAL_SECONDS)
-    pytest.fail(f"MinIO did not become ready at {endpoint_url}; exit status: {process.returncode}")
+def is_minio_ready(endpoint_url):
+    try:
+        return httpx.get(f"{endpoint_url}/minio/health/cluster", trust_env=False).is_success
+    except httpx.TransportError:
+        return False
 
 
 @contextmanager
@@ -52,7 +43,7 @@ def run_minio(data_directory, bucket_name):
     command = ["minio", "server", "--quiet", "--address", address, str(data_directory / "objects")]
     with subprocess.Popen(command, env=environment) as process:
         try:
-            wait_until_ready(endpoint_url, process)
+            wait_until(lambda: is_minio_ready(endpoint_url), STARTUP_TIMEOUT_SECONDS)
             client = boto3.client(
                 "s3",
                 "us-east-1",

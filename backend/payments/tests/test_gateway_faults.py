@@ -85,7 +85,7 @@ def test_notification_during_an_outage_can_be_sent_again(application, payment, f
 
 
 @pytest.fixture
-def silent_gateway(settings):
+def unresponsive_gateway(settings):
     """A real socket that accepts connections and never answers."""
     with socket.create_server(("127.0.0.1", 0)) as server:
         settings.GATEWAY_URL = f"http://127.0.0.1:{server.getsockname()[1]}"
@@ -94,7 +94,7 @@ def silent_gateway(settings):
     gateway.get_http_client.cache_clear()
 
 
-def test_silent_gateway_times_out_before_the_app_does(silent_gateway):
+def test_unresponsive_gateway_times_out_before_the_app_does(unresponsive_gateway):
     start_time = time.monotonic()
 
     with pytest.raises(gateway.GatewayUnreachableError):

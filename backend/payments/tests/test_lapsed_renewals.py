@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
-from applications.tests.factories import ApplicationFactory
+from applications.tests.helpers import create_renewal
 from payments.tasks import close_lapsed_renewals
 from payments.tests.helpers import get_application_status, list_event_types, post_pay, start_attempt
 from permits.tests.factories import PermitFactory
@@ -19,14 +19,14 @@ def _start_in_the_last_minutes(time_machine):
     time_machine.move_to(LAPSE_TIME - timedelta(minutes=10), tick=False)
 
 
-def create_renewal(owner, **traits):
+def create_last_day_renewal(owner, **traits):
     permit = PermitFactory(owner=owner, valid_to=VALID_TO)
-    return ApplicationFactory(owner=owner, vehicle=permit.vehicle, renews_permit=permit, **traits)
+    return create_renewal(permit, **traits)
 
 
 @pytest.fixture
 def renewal(operator):
-    return create_renewal(operator, awaiting_payment=True)
+    return create_last_day_renewal(operator, awaiting_payment=True)
 
 
 def test_attempt_ends_with_the_permits_last_day(renewal):
@@ -86,7 +86,7 @@ def test_renewal_stays_open_while_the_gateway_is_unreachable(renewal, fake_gatew
 
 
 def test_draft_renewal_becomes_a_new_application(operator, time_machine):
-    draft = create_renewal(operator)
+    draft = create_last_day_renewal(operator)
     time_machine.move_to(LAPSE_TIME)
 
     close_lapsed_renewals()

@@ -71,7 +71,7 @@ def test_second_paid_attempt_does_not_answer_a_request_for_information(applicati
     assert get_application_status(application) == "info_requested"
 
 
-def test_failure_of_a_spare_attempt_does_not_alert(application, payment, report_status):
+def test_failure_of_a_redundant_attempt_does_not_alert(application, payment, report_status):
     report_status(payment, "failed")
     second_payment = start_attempt(application)
     report_status(payment, "paid")

@@ -35,7 +35,7 @@ PERMIT_TYPE_BY_VEHICLE_TYPE: dict[str, str] = {
 }
 
 
-def travel_back(days: float) -> time_machine.travel:
+def rewind_clock(days: float) -> time_machine.travel:
     return time_machine.travel(timezone.now().timestamp() - timedelta(days=days).total_seconds())
 
 
@@ -89,7 +89,7 @@ def create_sample_application(
     permit_type = permit_type or PERMIT_TYPE_BY_VEHICLE_TYPE[vehicle.type]
     files = store_required_certificates(vehicle, permit_type) if files is None else files
 
-    with travel_back(age_days):
+    with rewind_clock(age_days):
         fields = {
             "permit_type": permit_type,
             "country_id": country,
@@ -108,7 +108,7 @@ def create_sample_application(
             submit_and_pay(application)
 
     if status in (Status.INFO_REQUESTED, Status.REJECTED, Status.APPROVED):
-        with travel_back(max(age_days - REVIEW_DURATION_DAYS, age_days / 2)):
+        with rewind_clock(max(age_days - REVIEW_DURATION_DAYS, age_days / 2)):
             decide_application(application, status, reviewer or get_sample_reviewer())
     application.refresh_from_db()
     return application

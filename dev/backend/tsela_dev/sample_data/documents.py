@@ -9,6 +9,7 @@ from django.utils import timezone
 from applications.file_inspection import FILE_EXTENSIONS
 from applications.models import Application, Document
 from catalog.models import DocumentKind, Tariff
+from common.dates import format_date
 from common.storage import save_file
 from tsela_dev.sample_data.document_images import render_certificate
 from vehicles.models import Vehicle
@@ -49,7 +50,7 @@ def build_certificate_rows(vehicle: Vehicle, kind: str) -> dict[str, str]:
         "Make and category": f"{vehicle.make}, {vehicle.type}",
         "Gross vehicle mass": f"{vehicle.gvm_kg:,} kg",
         "Seats": str(vehicle.seats),
-        "Valid until": f"{timezone.localdate() + timedelta(days=200):%d %B %Y}",
+        "Valid until": format_date(timezone.localdate() + timedelta(days=200)),
     }
 
 

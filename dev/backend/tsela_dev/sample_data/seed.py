@@ -20,8 +20,8 @@ from permits.nightly_job import run_nightly_job
 from tsela_dev.sample_data.applications import (
     create_sample_application,
     create_sample_permit,
+    rewind_clock,
     submit_and_pay,
-    travel_back,
 )
 from tsela_dev.sample_data.documents import attach_files, store_certificate
 from tsela_dev.sample_data.operators import create_sample_profile, create_sample_vehicle
@@ -71,7 +71,7 @@ def seed_operator(operator: User, reviewer: User) -> None:
     create_sample_permit(volvo, country="MZ", days_left=24)
     revoked_permit = create_sample_permit(isuzu, country="SZ", days_left=150)
     create_sample_permit(scania, country="BW", days_left=288)
-    with travel_back(20):
+    with rewind_clock(20):
         reason = "The roadworthy certificate was withdrawn after a roadside inspection."
         revoke_permit_and_renewals(revoked_permit.pk, actor=reviewer, reason=reason)
 
@@ -82,10 +82,10 @@ def seed_operator(operator: User, reviewer: User) -> None:
     create_sample_application(scania, Status.DRAFT, country="NA", draft_step=4, files=[])
 
     application = create_sample_application(volvo, Status.INFO_REQUESTED, country="ZM", age_days=4)
-    with travel_back(1.2):
+    with rewind_clock(1.2):
         body = "The truck is in Lusaka until Friday. Is a photo from the driver's phone good enough?"
         send_message(application.pk, sender=operator, body=body)
-    with travel_back(1.1):
+    with rewind_clock(1.1):
         mark_messages_read(application, reviewer)
         body = "Yes, as long as all four corners and the expiry date are clear."
         send_message(application.pk, sender=reviewer, body=body)
@@ -100,7 +100,7 @@ def seed_fleet(operator: User) -> None:
         create_sample_permit(create_sample_vehicle(operator), country=country, days_left=5 + index * 6)
         for index, country in zip(range(FLEET_SIZE), itertools.cycle(FLEET_COUNTRIES))
     ]
-    with travel_back(4):
+    with rewind_clock(4):
         submit_and_pay(renew_permit(permits[0].pk))
 
 
@@ -122,7 +122,7 @@ def seed_resubmission() -> None:
     vehicle = create_sample_vehicle(owner)
     application = create_sample_application(vehicle, Status.INFO_REQUESTED, country="ZW", age_days=7)
     replacement = store_certificate(vehicle, DocumentKind.ROADWORTHY)
-    with travel_back(0.5):
+    with rewind_clock(0.5):
         application.documents.filter(kind=replacement.kind).update(superseded_at=timezone.now())
         attach_files(application, [replacement])
         send_message(application.pk, sender=owner, body="I have uploaded the whole page. Thank you.")
@@ -138,6 +138,6 @@ def seed_database() -> None:
     seed_resubmission()
     run_nightly_job()
 
-    # The history is not news: it sends no email, and only its last days are unread.
+    # Seeded notifications send no email, and those older than UNREAD_NOTIFICATION_AGE are marked read.
     Notification.objects.update(is_email_pending=False)
     Notification.objects.filter(created_at__lt=timezone.now() - UNREAD_NOTIFICATION_AGE).update(read_at=timezone.now())
