@@ -15,8 +15,8 @@ MIN_PERMANENT_SMTP_CODE = 500
 def send_styled_email(*, recipient: str, subject: str, body: str, action_label: str = "", action_url: str = "") -> bool:
     """Send plain-text `body` as text and HTML, with an optional button.
 
-    Returns False if SMTP deferred this message, so that the caller keeps it for a retry, and True if SMTP accepted it
-    or refused it permanently. Raises OSError if SMTP is unreachable.
+    Returns False if SMTP deferred this message, so that the caller keeps it for a retry, and True if it was sent or
+    can never be sent. Raises OSError if SMTP is unreachable.
     """
     subject = " ".join(subject.split())
     context = {
@@ -35,6 +35,10 @@ def send_styled_email(*, recipient: str, subject: str, body: str, action_label: 
         smtp_code = min(code for code, _ in error.recipients.values())
     except SMTPDataError as error:
         smtp_code = error.smtp_code
+    except ValueError as error:
+        # Django's validator accepts some addresses that it cannot encode, and no retry would change that.
+        logger.warning("The email %r cannot be encoded: %s", subject, type(error).__name__)
+        return True
     else:
         return True
     logger.warning("SMTP refused the email %r with code %s", subject, smtp_code)
