@@ -71,6 +71,20 @@ class SignUpForm(EmailForm):
         return password
 
 
+class EmailVerificationForm(forms.Form):
+    password = PasswordField(label="Password", autocomplete="current-password")
+
+    def __init__(self, *, user: User, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.user = user
+
+    def clean_password(self) -> str:
+        password: str = self.cleaned_data["password"]
+        if not self.user.check_password(password):
+            raise forms.ValidationError("That is not the password this account was created with.")
+        return password
+
+
 class NewPasswordForm(auth_forms.SetPasswordForm):
     new_password1 = PasswordField(label="New password", autocomplete="new-password", help_text=PASSWORD_HELP_TEXT)
     new_password2 = PasswordField(label="Repeat the password", autocomplete="new-password")

@@ -1,7 +1,6 @@
 """The hosted pages that the app opens in the system browser."""
 
 from typing import Any
-from uuid import UUID
 
 from django.contrib.auth import login, logout
 from django.contrib.auth.views import PasswordResetConfirmView
@@ -15,13 +14,21 @@ from django.views.decorators.http import require_safe
 from django.views.generic import FormView
 
 from accounts import services
-from accounts.forms import AuthorizationRequestForm, EmailForm, NewPasswordForm, SignInForm, SignUpForm
+from accounts.forms import (
+    AuthorizationRequestForm,
+    EmailForm,
+    EmailVerificationForm,
+    NewPasswordForm,
+    SignInForm,
+    SignUpForm,
+)
 from accounts.sessions import issue_authorization_code
 from common.redirects import redirect_to_app
 from common.throttling import consume_rate_limit, get_client_ip
 from common.views import render_error, render_rate_limited
 
 AUTHORIZATION_SESSION_KEY = "authorization_request"
+SIGN_UP_SESSION_KEY = "sign_up_fingerprint"
 
 
 @require_safe
@@ -76,7 +83,7 @@ class SignUpView(RateLimitedFormView):
     template_name = "accounts/sign_up.html"
 
     def form_valid(self, form: SignUpForm) -> HttpResponse:
-        services.sign_up_operator(form.cleaned_data["email"], form.cleaned_data["password"])
+        self.request.session[SIGN_UP_SESSION_KEY] = services.sign_up_operator(**form.cleaned_data)
         return render(self.request, "accounts/verification_sent.html", {"email": form.cleaned_data["email"]})
 
 
@@ -90,11 +97,35 @@ class ResendVerificationView(RateLimitedFormView):
         return render(self.request, "accounts/verification_sent.html", context)
 
 
-@require_safe
-def confirm_email(request: HttpRequest, user_id: UUID, token: str) -> HttpResponse:
-    if services.verify_email(user_id, token):
-        return render(request, "accounts/email_verified.html")
-    return render(request, "accounts/verification_expired.html", status=400)
+class EmailVerificationView(RateLimitedFormView):
+    """Verifies at once in the browser that signed up, and asks any other for the password.
+
+    The link alone proves only the mailbox. Without the password, its owner or their mail scanner would activate an
+    account that somebody else created with their address.
+    """
+
+    form_class = EmailVerificationForm
+    template_name = "accounts/verify_email.html"
+    rate_limit_scope = "sign_in"
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
+        user = services.find_user_by_verification_link(kwargs["user_id"], kwargs["token"])
+        if user is None:
+            return render(request, "accounts/verification_expired.html", status=400)
+        self.user = user
+        if user.is_email_verified or services.is_latest_sign_up(user, request.session.get(SIGN_UP_SESSION_KEY, "")):
+            return self.complete_verification()
+        return super().dispatch(request, *args, **kwargs)
+
+    def get_form_kwargs(self) -> dict[str, Any]:
+        return {**super().get_form_kwargs(), "user": self.user}
+
+    def form_valid(self, form: EmailVerificationForm) -> HttpResponse:
+        return self.complete_verification()
+
+    def complete_verification(self) -> HttpResponse:
+        services.verify_email(self.user)
+        return render(self.request, "accounts/email_verified.html")
 
 
 class PasswordResetRequestView(RateLimitedFormView):

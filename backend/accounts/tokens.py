@@ -4,7 +4,7 @@ from django.contrib.auth.tokens import PasswordResetTokenGenerator
 
 
 class EmailVerificationTokenGenerator(PasswordResetTokenGenerator):
-    """A link stays usable after the first visit, which may be a mail scanner's, and ends with the password."""
+    """A link stays usable after the first visit, and expires when the password changes."""
 
     key_salt = "accounts.tokens.EmailVerificationTokenGenerator"
 

@@ -12,7 +12,7 @@ urlpatterns = [
     path("auth/sign-in", page_views.SignInView.as_view(), name="sign_in"),
     path("auth/sign-up", page_views.SignUpView.as_view(), name="sign_up"),
     path("auth/resend", page_views.ResendVerificationView.as_view(), name="resend_verification"),
-    path("auth/verify/<uuid:user_id>/<token>", page_views.confirm_email, name="verify_email"),
+    path("auth/verify/<uuid:user_id>/<token>", page_views.EmailVerificationView.as_view(), name="verify_email"),
     path("auth/reset", page_views.PasswordResetRequestView.as_view(), name="password_reset"),
     path("auth/reset/<uidb64>/<token>", page_views.NewPasswordView.as_view(), name="password_reset_confirm"),
     path(
