@@ -9,6 +9,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import OperatorProfile, User
+from accounts.services import lock_user
 from accounts.sessions import end_all_sessions
 from applications.models import Application, ApplicationEvent, Document, Message, PendingUpload, Status
 from applications.services.drafts import delete_draft
@@ -22,7 +23,6 @@ from common.tasks import enqueue_on_commit
 from notifications.models import Notification, NotificationPref
 from payments.services.checkout import refresh_payment
 from privacy.models import DeletionRequest
-from vehicles.services import lock_owner
 
 UNDECIDED_STATUSES = (Status.UNDER_REVIEW, Status.INFO_REQUESTED)
 # Reviewers see this in place of the applicant's details on a retained application.
@@ -45,17 +45,19 @@ def clear_personal_data(deletion_request: DeletionRequest) -> None:
         refresh_payment(application)
 
     with transaction.atomic():
-        lock_owner(user)
+        lock_user(user)
         if not DeletionRequest.objects.filter_pending().filter(user=user).exists():
             raise ConflictError("This request is already complete.", code="already_cleared")
+        # Vehicles are locked before applications, as everywhere else: the reverse order deadlocks with a submit.
+        list(user.vehicles.select_for_update(no_key=True).order_by("id"))
         applications = list(user.applications.select_for_update().order_by("id"))
         if any(application.status in UNDECIDED_STATUSES for application in applications):
             raise ConflictError("A paid application is undecided. Decide it first.", code="application_undecided")
 
         _send_confirmation(user)
-        _delete_correspondence(user)
         _delete_identity_documents(user)
         _close_unpaid_applications(applications)
+        _delete_correspondence(user)
         user.vehicles.filter(applications=None, permits=None).delete()
         _delete_log_entries(user)
         _close_account(user)
