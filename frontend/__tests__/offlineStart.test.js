@@ -74,7 +74,7 @@ test('the 500th permit opens offline without having been opened before', async (
 
   await restartInAirplaneMode(app);
   await pressButton('Search permits');
-  fireEvent.changeText(screen.getByPlaceholderText('Registration, number or country'), permits[499].number);
+  fireEvent.changeText(screen.getByPlaceholderText('Plate, number or country'), permits[499].number);
   await openPermit(permits[499]);
 
   expect(screen.getByText(permits[499].number)).toBeOnTheScreen();

@@ -13,6 +13,7 @@ import { startFakeApi } from '../../dev/fakeApi/server';
 import { buildNotification, buildPermit, buildReturnLink, findPermitCard, pressButton } from '../testing';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: () => 'crashlytics',
   recordError: jest.fn(),
