@@ -11,11 +11,11 @@ from itertools import islice
 from typing import NamedTuple
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 from django.utils.dateformat import format as format_date
 
-from notifications.models import ALLOWED_LEAD_DAYS, DEFAULT_LEAD_DAYS, Notification
+from notifications.models import ALLOWED_LEAD_DAYS, DEFAULT_LEAD_DAYS, Notification, NotificationPref
 from notifications.services import create_notifications
 from permits.models import Permit, PermitQuerySet, PermitStatus
 
@@ -29,7 +29,7 @@ class NightlyJobResult(NamedTuple):
 
 def run_nightly_job() -> NightlyJobResult:
     current_date = timezone.localdate()
-    active_permits = Permit.objects.filter(status=PermitStatus.ACTIVE).with_is_renewed()
+    active_permits = Permit.objects.filter(status=PermitStatus.ACTIVE)
     expired_count = process_in_batches(active_permits.filter(valid_to__lt=current_date), expire_permits)
 
     # Shortest lead time first: after missed nights, the most recent due reminder then suppresses the older ones.
@@ -41,36 +41,40 @@ def run_nightly_job() -> NightlyJobResult:
 
 
 def build_reminder_filter(lead_days: int, current_date: date) -> Q:
-    is_chosen = Q(owner__notification_pref__lead_days__contains=[lead_days])
+    # An owner without a row has the defaults. The planner misjudges that as an outer join, and reads every permit.
+    prefs = NotificationPref.objects.filter(user=OuterRef("owner"))
     if lead_days in DEFAULT_LEAD_DAYS:
-        is_chosen |= Q(owner__notification_pref=None)
-    is_due = Q(valid_to__range=(current_date, current_date + timedelta(days=lead_days)), is_renewed=False)
+        is_chosen = ~Q(Exists(prefs.exclude(lead_days__contains=[lead_days])))
+    else:
+        is_chosen = Q(Exists(prefs.filter(lead_days__contains=[lead_days])))
+    is_due = Q(valid_to__range=(current_date, current_date + timedelta(days=lead_days)))
     is_unsent = Q(reminded_lead_days=None) | Q(reminded_lead_days__gt=lead_days)
     return is_chosen & is_due & is_unsent
 
 
-def process_in_batches(permits: PermitQuerySet, process_batch: Callable[[list[Permit]], None]) -> int:
-    """Call process_batch with locked rows, in one transaction per batch. Return the number of rows."""
+def process_in_batches(permits: PermitQuerySet, process_batch: Callable[[list[Permit]], int]) -> int:
+    """Call process_batch with locked rows, in one transaction per batch. Return the sum of its results."""
     processed_count = 0
     permit_ids = permits.values_list("id", flat=True).iterator(chunk_size=BATCH_SIZE)
     while batch_ids := list(islice(permit_ids, BATCH_SIZE)):
         with transaction.atomic():
             # A locked row is being revoked, or processed by a concurrent run. The next run checks it again.
             locked_permits = permits.select_for_update(of=["self"], no_key=True, skip_locked=True)
-            batch = list(locked_permits.filter(id__in=batch_ids))
-            process_batch(batch)
-        processed_count += len(batch)
+            processed_count += process_batch(list(locked_permits.filter(id__in=batch_ids).with_is_renewed()))
     return processed_count
 
 
-def expire_permits(permits: list[Permit]) -> None:
+def expire_permits(permits: list[Permit]) -> int:
     Permit.objects.filter(id__in=[permit.id for permit in permits]).update(status=PermitStatus.EXPIRED)
     create_notifications([build_expiry_notification(permit) for permit in permits if not permit.is_renewed])
+    return len(permits)
 
 
-def send_reminders(lead_days: int, current_date: date, permits: list[Permit]) -> None:
+def send_reminders(lead_days: int, current_date: date, permits: list[Permit]) -> int:
     Permit.objects.filter(id__in=[permit.id for permit in permits]).update(reminded_lead_days=lead_days)
-    create_notifications([build_reminder(permit, current_date) for permit in permits])
+    reminders = [build_reminder(permit, current_date) for permit in permits if not permit.is_renewed]
+    create_notifications(reminders)
+    return len(reminders)
 
 
 def build_expiry_notification(permit: Permit) -> Notification:
