@@ -49,7 +49,7 @@ test('10. Expiry reminder and renewal', async ({ page, scenario }) => {
   await expect(page.getByRole('radio', { name: permit.registration })).toBeChecked();
   await continueToStep(page, 3);
   await continueToStep(page, 4);
-  await expect(getText(page, /^From your upload of /)).toHaveCount(4);
+  await expect(getText(page, /^Uploaded \d/)).toHaveCount(4);
   await continueToStep(page, 5);
   await expect(getText(page, `${permit.entryPostName} in and out`)).toBeVisible();
   await expect(getText(page, `From ${formatDate(addDays(permit.validTo, 1))}`)).toBeVisible();

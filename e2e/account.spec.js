@@ -1,5 +1,13 @@
-const { confirmAction, getButton, getHeading, getPermitCard, getText, openTab } = require('./flows');
-const { expect, openBrowserSession, openSignedInApp, signIn, submitSignInForm, test } = require('./support');
+const { confirmAction, getButton, getHeading, getPermitCard, getQrCode, getText, openTab } = require('./flows');
+const {
+  SERVER_URL,
+  expect,
+  openBrowserSession,
+  openSignedInApp,
+  signIn,
+  submitSignInForm,
+  test,
+} = require('./support');
 
 test('a deletion request stays confirmed, on another phone too', async ({ page, secondPage, scenario }) => {
   const operator = await scenario.createOperator();
@@ -35,4 +43,18 @@ test('a second account on the same phone sees nothing of the first', async ({ pa
   await expect(getText(page, 'Second Haulage')).toBeVisible();
   await expect(page.getByText(permit.registration)).toHaveCount(0);
   await expect(page.getByText('First Haulage')).toHaveCount(0);
+});
+
+test('saved permits still open after the server has ended the session', async ({ page, request, scenario }) => {
+  const operator = await scenario.createOperator();
+  const permit = await scenario.createPermit({ ownerId: operator.id });
+  await openSignedInApp(page, operator);
+  await expect(getPermitCard(page, permit)).toBeVisible();
+
+  await request.delete(`${SERVER_URL}/api/session`, { headers: { Authorization: `Bearer ${operator.token}` } });
+  await page.reload();
+  await getButton(page, 'Show saved permits').click();
+  await getPermitCard(page, permit).click();
+
+  await expect(getQrCode(page)).toBeVisible();
 });

@@ -67,7 +67,7 @@ test('a second country reaches the payment page in 14 taps or fewer, with no typ
   await chooseBorderPost(page, 'Entry', 'Ressano Garcia');
   await continueToStep(page, 4);
   await getButton(page, 'Use these 4 files again').click();
-  await expect(getText(page, /^From your upload of /)).toHaveCount(4);
+  await expect(getText(page, /^Uploaded \d/)).toHaveCount(4);
   await continueToStep(page, 5);
   await openPaymentPage(page);
 
