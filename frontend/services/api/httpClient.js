@@ -25,11 +25,14 @@ function parseErrorBody(response) {
   }
 }
 
+/** React Native on Android enforces the timeout, but reports it as a plain network error. */
+function isTimeout({ code, config }) {
+  return TIMEOUT_ERROR_CODES.includes(code) || Date.now() - config?.startedAtMs >= REQUEST_TIMEOUT_MS;
+}
+
 function toApiError(axiosError) {
   const { response } = axiosError;
-  if (!response) {
-    return new ApiError({ code: TIMEOUT_ERROR_CODES.includes(axiosError.code) ? 'timeout' : 'network' });
-  }
+  if (!response) return new ApiError({ code: isTimeout(axiosError) ? 'timeout' : 'network' });
   const body = parseErrorBody(response);
   if (typeof body?.code !== 'string') return new ApiError({ code: 'server', status: response.status });
   return new ApiError({
@@ -57,6 +60,7 @@ export function createHttpClient({ serverUrl, getToken, onUnauthorized, onUnreac
 
   httpClient.interceptors.request.use(
     (config) => {
+      config.startedAtMs = Date.now();
       config.sessionToken = getToken();
       if (config.sessionToken) config.headers.Authorization = `Bearer ${config.sessionToken}`;
       return config;

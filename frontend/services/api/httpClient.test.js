@@ -1,4 +1,5 @@
 import { startFakeApi } from '../../../dev/fakeApi/server';
+import { setClock } from '../../testing/actions';
 import { ApiError } from './ApiError';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import { fetchPermitPdf } from './permits';
@@ -33,6 +34,17 @@ test('a request that gets no answer times out after 15 s', async () => {
 
   expect(REQUEST_TIMEOUT_MS).toBe(15_000);
   expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+});
+
+test('a connection error after 15 s is a timeout, which Android does not report as one', async () => {
+  api.setNetworkFailure('hanging');
+  const request = httpClient.get('/me');
+  const { socket } = await waitForRequest();
+
+  setClock(Date.now() + REQUEST_TIMEOUT_MS);
+  socket.destroy();
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test.each([
