@@ -11,15 +11,16 @@ function enqueueOperation(operation) {
   return result;
 }
 
+// iOS changes the whole screen's setting, so the user's value is kept. Android overrides only this window, and
+// reading its adaptive setting can throw.
 async function raiseBrightness() {
-  previousBrightness ??= await getBrightnessAsync();
+  if (Platform.OS === 'ios') previousBrightness ??= await getBrightnessAsync();
   await setBrightnessAsync(1);
 }
 
 async function restoreBrightness() {
-  if (previousBrightness === null) return;
-  // Android overrides only this window, and can hand control back. iOS changes the whole screen's setting.
-  await (Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(previousBrightness));
+  if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
+  else if (previousBrightness !== null) await setBrightnessAsync(previousBrightness);
   previousBrightness = null;
 }
 

@@ -1,5 +1,7 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { Platform } from 'react-native';
 
+import { addCleanupTask } from '../../testing/cleanupTasks';
 import { brightness } from './brightness';
 
 jest.mock('expo-brightness');
@@ -32,4 +34,13 @@ test("overlapping calls end at the user's own brightness", async () => {
   ]);
 
   expect(screenBrightness).toBe(USER_BRIGHTNESS);
+});
+
+test('raise sets full brightness on an Android phone whose adaptive setting cannot be read', async () => {
+  addCleanupTask(jest.replaceProperty(Platform, 'OS', 'android').restore);
+  getBrightnessAsync.mockRejectedValue(new Error('SettingNotFoundException: screen_auto_brightness_adj'));
+
+  await brightness.raise();
+
+  expect(screenBrightness).toBe(1);
 });
