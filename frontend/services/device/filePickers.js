@@ -5,7 +5,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { ApiError } from '../api/ApiError';
 import { convertToJpeg } from './photoPreparation';
-import { deleteCachedFile, getTemporaryFile } from './temporaryFiles';
+import { deleteCachedFile, deleteCameraFiles, getTemporaryFile, listCameraFiles } from './temporaryFiles';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -45,6 +45,8 @@ async function pickDocument() {
 async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) return pickDocument();
+  // getPendingPhoto relies on any file there being this capture's.
+  deleteCameraFiles();
   try {
     return await preparePickedPhoto(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
   } catch (error) {
@@ -54,11 +56,25 @@ async function takePhoto() {
   }
 }
 
+/**
+ * Returns the photo of a capture that a restart interrupted. expo-image-picker keeps the result only when Android
+ * destroys the activity. When it kills the process for memory, only the file that the camera saved remains.
+ */
+async function getPendingPhoto() {
+  try {
+    const result = await ImagePicker.getPendingResultAsync();
+    const photo = result?.assets?.[0] ?? listCameraFiles().find((file) => file.size > 0);
+    return photo ? await preparePhoto(photo.uri) : null;
+  } finally {
+    deleteCameraFiles();
+  }
+}
+
 /** Each picker resolves to `{uri, mime, sizeBytes, name}`, or to null when the user cancels. */
 export const filePickers = {
   takePhoto,
   pickPhoto: async () => preparePickedPhoto(await ImagePicker.launchImageLibraryAsync(IMAGE_OPTIONS)),
   pickDocument,
-  getPendingPhoto: async () => preparePickedPhoto(await ImagePicker.getPendingResultAsync()),
+  getPendingPhoto,
   deleteFile: (file) => deleteCachedFile(file.uri),
 };

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -14,30 +14,48 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+const cameraDirectory = new Directory(Paths.cache, 'ImagePicker');
 let savedImages;
+let unreleasedObjects;
 let fileCount = 0;
 
-function createCachedFile(extension, byteCount = 10) {
-  const file = new File(Paths.cache, `picked-${fileCount++}.${extension}`);
+function createCachedFile(extension, byteCount = 10, directory = Paths.cache) {
+  const file = new File(directory, `picked-${fileCount++}.${extension}`);
   file.create();
   file.write(new Uint8Array(byteCount));
   return file;
 }
 
+function createCameraFile(byteCount) {
+  cameraDirectory.create({ idempotent: true });
+  return createCachedFile('jpg', byteCount, cameraDirectory);
+}
+
+function createNativeObject(members) {
+  const nativeObject = { ...members, release: () => unreleasedObjects.delete(nativeObject) };
+  unreleasedObjects.add(nativeObject);
+  return nativeObject;
+}
+
 /** Scripts the native manipulator with a source image, whose JPEG takes `fullQualityByteCount * compress` bytes. */
 function scriptSourceImage(sourceSize, fullQualityByteCount = 1_000_000) {
-  const createContext = (size) => ({
-    resize: (newSize) => createContext(newSize),
-    renderAsync: async () => ({
+  const createImage = (size) =>
+    createNativeObject({
       ...size,
-      release() {},
       async saveAsync({ format, compress }) {
         savedImages.push({ size, format });
         return createCachedFile('jpg', Math.round(fullQualityByteCount * compress));
       },
-    }),
+    });
+
+  ImageManipulator.manipulate.mockImplementation(() => {
+    const context = createNativeObject({
+      size: sourceSize,
+      resize: (size) => Object.assign(context, { size }),
+      renderAsync: async () => createImage(context.size),
+    });
+    return context;
   });
-  ImageManipulator.manipulate.mockImplementation(() => createContext(sourceSize));
 }
 
 function scriptPickedPhoto(launchPicker) {
@@ -48,6 +66,7 @@ function scriptPickedPhoto(launchPicker) {
 
 beforeEach(() => {
   savedImages = [];
+  unreleasedObjects = new Set();
   scriptSourceImage({ width: 3024, height: 4032 });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
@@ -75,6 +94,14 @@ test('a small image keeps its size, and is still encoded again to drop its locat
   await filePickers.pickPhoto();
 
   expect(savedImages).toEqual([{ size: { width: 800, height: 600 }, format: 'jpeg' }]);
+});
+
+test('no decoded bitmap stays in memory after a photo', async () => {
+  scriptPickedPhoto(ImagePicker.launchCameraAsync);
+
+  await filePickers.takePhoto();
+
+  expect(unreleasedObjects.size).toBe(0);
 });
 
 test("the camera's original is deleted", async () => {
@@ -113,7 +140,9 @@ test('cancelling the camera returns null', async () => {
 });
 
 test('an image that cannot be decoded fails with file_type', async () => {
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error('Could not load image')) });
+  ImageManipulator.manipulate.mockReturnValue(
+    createNativeObject({ renderAsync: () => Promise.reject(new Error('Could not load image')) }),
+  );
   scriptPickedPhoto(ImagePicker.launchImageLibraryAsync);
 
   await expect(filePickers.pickPhoto()).rejects.toMatchObject({ code: 'file_type' });
@@ -130,4 +159,36 @@ test.each([
   await deletePhoto(photo);
 
   expect(new File(photo.uri).exists).toBe(false);
+});
+
+describe('after Android kills the process during the camera', () => {
+  beforeEach(() => ImagePicker.getPendingResultAsync.mockResolvedValue(null));
+
+  test('the photo that the camera saved is recovered', async () => {
+    createCameraFile(4000);
+
+    expect(await filePickers.getPendingPhoto()).toMatchObject({ mime: 'image/jpeg' });
+  });
+
+  test('a cancelled capture recovers nothing', async () => {
+    createCameraFile(0);
+
+    expect(await filePickers.getPendingPhoto()).toBeNull();
+  });
+
+  test('a file from before the capture is not taken for its photo', async () => {
+    createCameraFile(4000);
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+    await filePickers.takePhoto();
+
+    expect(await filePickers.getPendingPhoto()).toBeNull();
+  });
+
+  test('no original stays on disk', async () => {
+    const originals = [createCameraFile(4000), createCameraFile(4000)];
+
+    await filePickers.getPendingPhoto();
+
+    expect(originals.filter((file) => file.exists)).toEqual([]);
+  });
 });

@@ -7,15 +7,18 @@ const MAX_PHOTO_BYTE_COUNT = 1_000_000;
 const JPEG_QUALITIES = [0.7, 0.5, 0.3, 0.15];
 
 async function renderScaledImage(uri) {
-  // Loading applies the EXIF orientation, so these dimensions are the upright ones.
-  const image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) <= MAX_EDGE_PIXELS) return image;
-
-  const size = image.width >= image.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS };
+  const context = ImageManipulator.manipulate(uri);
   try {
-    return await ImageManipulator.manipulate(image).resize(size).renderAsync();
-  } finally {
+    // Loading applies the EXIF orientation, so these dimensions are the upright ones.
+    const image = await context.renderAsync();
+    if (Math.max(image.width, image.height) <= MAX_EDGE_PIXELS) return image;
+
+    const size = image.width >= image.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS };
     image.release();
+    return await context.resize(size).renderAsync();
+  } finally {
+    // The context holds a bitmap, 48 MB for 12 megapixels, and does not report that to the garbage collector.
+    context.release();
   }
 }
 

@@ -15,6 +15,16 @@ export function deleteCachedFile(uri) {
   if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 }
 
+/** Returns the files in the directory where expo-image-picker has the camera save its photo. */
+export function listCameraFiles() {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  return directory.exists ? directory.list() : [];
+}
+
+export function deleteCameraFiles() {
+  listCameraFiles().forEach((file) => file.delete());
+}
+
 export const temporaryFiles = {
   async deleteAll() {
     const directory = getDirectory();
