@@ -23,6 +23,13 @@ async function listStorageKeys() {
   return (await readStoredRows()).map(([storageKey]) => storageKey);
 }
 
+/** Overwrites the row whose key contains `keyPart`, and returns that key. */
+async function corruptRow(keyPart) {
+  const storageKey = (await listStorageKeys()).find((key) => key.includes(keyPart));
+  await AsyncStorage.setItem(storageKey, 'corrupt');
+  return storageKey;
+}
+
 async function signOut() {
   await openTab('Account');
   await pressButton('Sign out');
@@ -82,8 +89,7 @@ describe('damaged storage', () => {
   test('a corrupt vehicle row leaves the permits', async () => {
     const permit = buildPermit();
     const app = await renderSynchronizedApp({ permits: [permit], vehicles: [buildVehicle()] });
-    const vehicleKey = (await listStorageKeys()).find((storageKey) => storageKey.includes('vehicles'));
-    await AsyncStorage.setItem(vehicleKey, 'corrupt');
+    const vehicleKey = await corruptRow('/vehicles/');
 
     await restartInAirplaneMode(app);
 
@@ -94,10 +100,7 @@ describe('damaged storage', () => {
   test('a corrupt profile row leaves the permits within reach offline', async () => {
     const permit = buildPermit();
     const app = await renderSynchronizedApp({ permits: [permit] });
-    await AsyncStorage.setItem(
-      (await listStorageKeys()).find((storageKey) => storageKey.includes('/me/')),
-      'corrupt',
-    );
+    await corruptRow('/me/');
 
     await restartInAirplaneMode(app);
     await pressButton('Show saved permits');
@@ -178,6 +181,44 @@ describe('sign-out', () => {
     await signOut();
 
     await waitFor(() => expect([...app.secureStorage.values.keys()]).toEqual([]));
+    expect(await readStoredRows()).toEqual([]);
+  });
+
+  test('leaves no permit to open from Sign-in', async () => {
+    await renderSynchronizedApp({ permits: [buildPermit()] });
+
+    await signOut();
+
+    expect(screen.queryByRole('button', { name: 'Show saved permits' })).toBeNull();
+  });
+
+  test('removes the alerts and the temporary files', async () => {
+    const { localAlerts, temporaryFiles } = (await renderSynchronizedApp()).services;
+    temporaryFiles.deleteAll.mockClear();
+
+    await signOut();
+
+    expect(localAlerts.cancelAll).toHaveBeenCalled();
+    expect(temporaryFiles.deleteAll).toHaveBeenCalled();
+  });
+
+  test('warns about the saved permits when the profile is lost', async () => {
+    const app = await renderSynchronizedApp({ permits: [buildPermit()] });
+    await corruptRow('/me/');
+    await restartInAirplaneMode(app);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/Your permits will leave this phone/)).toBeOnTheScreen();
+  });
+
+  test('that a kill interrupts leaves no permit for the next person', async () => {
+    const app = await renderSynchronizedApp({ permits: [buildPermit()] });
+    app.secureStorage.values.delete('tsela.session');
+
+    await app.restartApp();
+    await screen.findByText('Cross-border permits on your phone');
+
     expect(await readStoredRows()).toEqual([]);
   });
 

@@ -59,8 +59,10 @@ export function createSessionManager(runtime) {
     if (session.token) {
       await Promise.all([runtime.persister.restoreQueries(STARTUP_QUERY_KEYS), runtime.localState.restoreValues()]);
     } else {
-      await runtime.persister.restoreQueries([queryKeys.permits]);
-      await runtime.persister.removeQueriesExcept([queryKeys.permits]);
+      // Rows without a userId are left over from an interrupted sign-out.
+      const keptQueryKeys = session.userId ? [queryKeys.permits] : [];
+      await runtime.persister.restoreQueries(keptQueryKeys);
+      await runtime.persister.removeQueriesExcept(keptQueryKeys);
     }
     // No upload or share outlives the process that began it.
     await runCleanup([temporaryFiles.deleteAll()]);
@@ -87,7 +89,7 @@ export function createSessionManager(runtime) {
     setSession(session);
   }
 
-  /** Handles a refused token. The permits stay, so that a password reset at the office strands no driver. */
+  /** Handles a refused token. The permits stay, so that a driver can show them after a password reset elsewhere. */
   async function expireSession() {
     if (!getToken()) return;
     const keptQueryKeys = isOperator() ? [queryKeys.permits] : [];
