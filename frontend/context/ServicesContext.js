@@ -17,6 +17,8 @@ export function ServicesProvider({ services, children }) {
     const unsubscribe = connectivity.subscribe(reportOnlineState);
     const stopMonitoring = connectivity.startMonitoring();
 
+    // Android can recreate the activity in a running process, and sends "active" before this effect subscribes.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
       if (appState !== 'active') return;

@@ -1,0 +1,18 @@
+import { focusManager } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+
+import { setAppState } from '../testing/phoneState';
+import { createRunningPhone } from '../testing/testPhone';
+import { ServicesProvider } from './ServicesContext';
+
+test('polling and retries resume when Android recreates the activity in a running process', async () => {
+  const { services } = await createRunningPhone();
+  const firstActivity = render(<ServicesProvider services={services} />);
+  await setAppState('background');
+  firstActivity.unmount();
+  await setAppState('active');
+
+  render(<ServicesProvider services={services} />);
+
+  expect(focusManager.isFocused()).toBe(true);
+});
