@@ -11,6 +11,7 @@ import {
   setClock,
   waitForOfflineCopy,
 } from '../testing';
+import { HOUR_MS } from '../utils/dates';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
@@ -73,6 +74,17 @@ test("the status changes at the agency's midnight while the screen is open", asy
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
+test('a permit stays valid when the phone restarts offline with its clock reset', async () => {
+  const permit = buildPermit();
+  const app = await renderSynchronizedApp({ permits: [permit] });
+
+  setClock('2020-01-01T00:00:00Z');
+  await restartInAirplaneMode(app);
+  await openPermit(permit);
+
+  expect(screen.getByText('Valid')).toBeOnTheScreen();
+});
+
 test('a permit that the phone has learned is revoked stays revoked after an offline restart', async () => {
   const permit = buildPermit();
   const app = await renderOpenPermit(permit);
@@ -86,6 +98,18 @@ test('a permit that the phone has learned is revoked stays revoked after an offl
   await screen.findByLabelText('QR code for the public check');
 
   expect(screen.getByText('Revoked')).toBeOnTheScreen();
+});
+
+test('a revocation outranks a copy of the permit whose fetch time is later', async () => {
+  const permit = buildPermit();
+  const app = await renderOpenPermit(permit);
+  app.api.holdResponses('GET /permits/:id');
+  permit.status = 'revoked';
+  setClock(Date.now() - HOUR_MS);
+
+  await app.emitEvent({ type: 'ready' });
+
+  expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
 
 test('Share hands the PDF to the share sheet', async () => {

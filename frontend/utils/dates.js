@@ -27,6 +27,10 @@ export function getMsUntilAgencyMidnight(nowMs) {
   return DAY_MS - ((nowMs + AGENCY_UTC_OFFSET_MS) % DAY_MS);
 }
 
+export function getLaterDate(firstDate, secondDate) {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
 export function addDaysToDate(date, dayCount) {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }

@@ -22,6 +22,7 @@ import { usePermitQuery } from '../../hooks/usePermits';
 import { usePermitScreenMode } from '../../hooks/usePermitScreenMode';
 import { colors, spacing } from '../../theme';
 import { formatTimestamp } from '../../utils/dateFormatting';
+import { getAgencyDate, getLaterDate } from '../../utils/dates';
 import { getPermitValidity, isPermitRenewable } from '../../utils/permits';
 
 // Mounted only while the permit is the visible screen.
@@ -69,7 +70,8 @@ export default function PermitDisplayScreen({ navigation, route }) {
     );
   }
 
-  const validity = getPermitValidity(permit, today);
+  // A flat battery can reset the clock by years, and without signal it stays wrong. Today is never before the last fetch.
+  const validity = getPermitValidity(permit, getLaterDate(today, getAgencyDate(permitQuery.dataUpdatedAt)));
   const renewButton = isSignedIn && isPermitRenewable(permit, today) && <RenewButton permit={permit} />;
   const { isFromReminder } = route.params;
 
