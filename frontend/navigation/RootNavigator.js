@@ -37,7 +37,8 @@ const getPermitId = ({ params }) => params.permitId;
 
 function ExternalTargetListener({ role }) {
   const navigation = useNavigation();
-  useExternalTargets((target) => navigation.navigate(...getTargetRoute(target, role)));
+  // Without `pop`, a record that is open lower in the stack would move to the top, which a native stack cannot do.
+  useExternalTargets((target) => navigation.navigate(...getTargetRoute(target, role), { pop: true }));
   return null;
 }
 
