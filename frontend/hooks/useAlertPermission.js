@@ -5,7 +5,10 @@ import { useAppRuntime } from '../context/ServicesContext';
 import { replaceQueryData } from '../services/queries/cacheUpdates';
 import { queryKeys } from '../services/queries/queryKeys';
 
-/** `status` is granted, denied or undetermined. It is read again when the user returns from the system settings. */
+/**
+ * `status` is granted, denied or undetermined, or undefined until it has been read. It is read again when the user
+ * returns from the system settings.
+ */
 export function useAlertPermission() {
   const { queryClient, services } = useAppRuntime();
   const { localAlerts, crashReporter } = services;
@@ -24,5 +27,5 @@ export function useAlertPermission() {
     [localAlerts, queryClient, crashReporter],
   );
 
-  return { status: status ?? 'undetermined', requestPermission, openSettings: () => localAlerts.openSettings() };
+  return { status, requestPermission, openSettings: () => localAlerts.openSettings() };
 }

@@ -79,7 +79,7 @@ export default function PaymentScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { applicationId, shouldStart } = route.params;
   const flow = usePaymentFlow(applicationId);
-  const alertPermission = useAlertPermission();
+  const { status: alertStatus, requestPermission } = useAlertPermission();
   const { phase, application } = flow;
 
   // Without shouldStart, the gateway's return link opened this screen, and the flow asks for the result itself.
@@ -88,15 +88,16 @@ export default function PaymentScreen({ navigation, route }) {
     beginFlow();
   }, [applicationId]);
 
-  const handleResult = useEffectEvent(() => {
+  useEffect(() => {
     if (phase === 'paid') playSuccessHaptic();
     if (phase === 'failed') playErrorHaptic();
-    // The operator now has an application to hear about, and the payment page no longer covers the prompt.
-    if (alertPermission.status === 'undetermined') alertPermission.requestPermission();
-  });
-  useEffect(() => {
-    if (RESULT_PHASES.includes(phase)) handleResult();
   }, [phase]);
+
+  // The operator now has an application to hear about, and the payment page no longer covers the prompt.
+  const shouldRequestAlerts = RESULT_PHASES.includes(phase) && alertStatus === 'undetermined';
+  useEffect(() => {
+    if (shouldRequestAlerts) requestPermission();
+  }, [shouldRequestAlerts, requestPermission]);
 
   function closePayment() {
     navigation.goBack();
