@@ -17,7 +17,7 @@ import {
 
 function deliverNotification(app, notification) {
   app.api.records.notifications.unshift(notification);
-  return app.emitEvent({ type: 'notification.created', notification });
+  return act(async () => app.services.pushService.emitAlert(notification));
 }
 
 test('the push token is registered after sign-in', async () => {

@@ -76,7 +76,7 @@ export function usePaymentFlow(applicationId) {
     application: applicationQuery.data,
     applicationQuery,
     phase: result === 'paid' ? 'paid' : (activity ?? result),
-    error: result === 'paid' ? null : (error ?? (applicationQuery.data ? null : applicationQuery.error)),
+    error: result === 'paid' ? null : error,
     startPayment,
     checkPayment,
   };

@@ -15,11 +15,7 @@ import { useWriteMutation } from './useWriteMutation';
 
 export function useQueueQuery({ status, minAgeDays, search }) {
   const { httpClient } = useAppRuntime();
-  const filters = {
-    status: status || undefined,
-    minAgeDays: minAgeDays || undefined,
-    search: search?.trim() || undefined,
-  };
+  const filters = { status, minAgeDays: minAgeDays || undefined, search: search || undefined };
   return useInfiniteQuery({
     ...getPagedOptions(queryKeys.queueRows(filters), (cursor, signal) =>
       fetchApplicationPage(httpClient, { ...filters, cursor }, signal),

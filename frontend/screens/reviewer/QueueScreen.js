@@ -47,11 +47,7 @@ export default function QueueScreen({ navigation }) {
   const [minAgeDays, setMinAgeDays] = useState(0);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const queueQuery = useQueueQuery({
-    status: status === ALL_STATUSES ? undefined : status,
-    minAgeDays: minAgeDays || undefined,
-    search: search || undefined,
-  });
+  const queueQuery = useQueueQuery({ status: status === ALL_STATUSES ? undefined : status, minAgeDays, search });
   const countsQuery = useQueueCountsQuery();
   const refreshProps = usePullToRefresh(queueQuery, countsQuery);
   const applications = queueQuery.data ?? [];
