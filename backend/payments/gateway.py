@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
 from typing import Any
-from urllib.parse import quote
+from urllib.parse import quote, urlsplit
 from uuid import UUID
 
 import httpx
@@ -56,7 +56,12 @@ class GatewayPaymentSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(PaymentStatus.choices)
     amount_cents = serializers.IntegerField(min_value=0, max_value=MAX_AMOUNT_CENTS)
     currency = serializers.RegexField(r"^[A-Z]{3}\Z")
-    payment_url = serializers.CharField(max_length=MAX_URL_LENGTH, validators=[URLValidator(schemes=["https", "http"])])
+    payment_url = serializers.CharField(max_length=MAX_URL_LENGTH)
+
+    def validate_payment_url(self, payment_url: str) -> str:
+        # Plain HTTP is accepted only from a gateway that is itself reached over it.
+        URLValidator(schemes=["https", urlsplit(settings.GATEWAY_URL).scheme])(payment_url)
+        return payment_url
 
 
 def create_payment(

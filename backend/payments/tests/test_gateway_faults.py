@@ -56,6 +56,15 @@ def test_invalid_report_changes_nothing(operator_client, application, payment, f
     assert (response.status_code, reload_payment(payment).status) == (503, "pending")
 
 
+def test_https_gateway_cannot_send_the_payer_to_plain_http(
+    operator_client, application, payment, fake_gateway, settings
+):
+    settings.GATEWAY_URL = "https://gateway.test"
+    fake_gateway.payments[payment.gateway_ref]["paymentUrl"] = "http://gateway.test/pay"
+
+    assert post_refresh(operator_client, application).status_code == 503
+
+
 def test_retry_after_a_lost_response_reuses_the_gateways_payment(operator_client, application, fake_gateway):
     fake_gateway.is_response_lost = True
     post_pay(operator_client, application)
