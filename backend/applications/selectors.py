@@ -149,7 +149,7 @@ def calculate_proposed_validity(application: Application) -> dict[str, Any] | No
 def find_vin_conflicts(application: Application) -> list[dict[str, str]]:
     """Return other operators' active permits and open applications that carry the same VIN."""
     records_by_type: dict[str, QuerySet[Any]] = {
-        "permit": Permit.objects.in_force_from(timezone.localdate()),
+        "permit": Permit.objects.filter_in_force_from(timezone.localdate()),
         "application": Application.objects.filter(status__in=OPEN_STATUSES),
     }
     return [

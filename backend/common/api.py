@@ -1,13 +1,6 @@
 from typing import Any
 
-from rest_framework.generics import GenericAPIView
 from rest_framework.serializers import Serializer
-
-
-class BaseApiView(GenericAPIView):
-    """A view with pagination whose handlers validate their own query parameters."""
-
-    filter_backends = ()
 
 
 def validate_input(serializer_class: type[Serializer], data: Any) -> dict[str, Any]:

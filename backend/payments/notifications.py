@@ -1,8 +1,8 @@
 from django.conf import settings
-from django.utils import timezone
 
 from applications.models import Application
-from applications.notices import notify_operator
+from applications.notifications import notify_operator
+from common.dates import format_datetime
 from notifications.models import EventType
 from payments.models import Payment, RefundReason
 
@@ -22,7 +22,7 @@ def format_receipt(application: Application, payment: Payment) -> str:
     lines = [
         f"Amount: {format_received_amount(payment)}",
         f"Payment reference: {payment.gateway_ref}",
-        f"Date: {timezone.localtime(payment.updated_at):%d %B %Y, %H:%M}",
+        f"Date: {format_datetime(payment.updated_at)}",
         f"Paid by: {application.business_name}",
         f"Paid to: {settings.AGENCY_NAME}",
         f"For: {application.get_permit_type_display()} permit, {application.country}, {application.registration}",

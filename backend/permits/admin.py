@@ -1,11 +1,11 @@
 from django.contrib import admin
-from django.http import HttpRequest
 
+from common.admin import ReadOnlyAdminMixin
 from permits.models import Permit
 
 
 @admin.register(Permit)
-class PermitAdmin(admin.ModelAdmin):
+class PermitAdmin(ReadOnlyAdminMixin, admin.ModelAdmin):
     """Read-only: the fields are signed, and revocation belongs to the reviewer's flow, which notifies the operator."""
 
     list_display = ["number", "business_name", "registration", "permit_type", "country_name", "valid_to", "status"]
@@ -15,12 +15,3 @@ class PermitAdmin(admin.ModelAdmin):
     ordering = ["-number"]
     show_full_result_count = False
     exclude = ["verify_code", "signed_fragment"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Permit | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Permit | None = None) -> bool:
-        return False

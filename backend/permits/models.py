@@ -28,11 +28,11 @@ def build_visibility_filter(user: User) -> Q:
 
 
 class PermitQuerySet(models.QuerySet["Permit"]):
-    def in_force_from(self, start_date: date) -> Self:
+    def filter_in_force_from(self, start_date: date) -> Self:
         """Filter to unrevoked permits that are valid on start_date or later."""
         return self.filter(valid_to__gte=start_date).exclude(status=PermitStatus.REVOKED)
 
-    def with_is_renewed(self) -> Self:
+    def annotate_is_renewed(self) -> Self:
         """Annotate is_renewed: an approved renewal exists, and its permit is not revoked."""
         successors = Permit.objects.filter(application__renews_permit=OuterRef("pk"), revoked_at=None)
         return self.annotate(is_renewed=Exists(successors))
@@ -40,8 +40,6 @@ class PermitQuerySet(models.QuerySet["Permit"]):
 
 class Permit(models.Model):
     """An issued permit. The holder, vehicle and route fields are a snapshot taken at approval."""
-
-    Status = PermitStatus
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     number = models.CharField(max_length=24, unique=True)
@@ -66,7 +64,7 @@ class Permit(models.Model):
     # The lead time of the latest reminder. Only a shorter lead time can trigger another.
     reminded_lead_days = models.PositiveSmallIntegerField(null=True, blank=True)
 
-    # Set by PermitQuerySet.with_is_renewed().
+    # Set by PermitQuerySet.annotate_is_renewed().
     is_renewed: bool
 
     objects = PermitQuerySet.as_manager()

@@ -13,9 +13,16 @@ from typing import NamedTuple
 from django.db import transaction
 from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
-from django.utils.dateformat import format as format_date
 
-from notifications.models import ALLOWED_LEAD_DAYS, DEFAULT_LEAD_DAYS, Notification, NotificationPref
+from common.dates import format_date
+from notifications.models import (
+    ALLOWED_LEAD_DAYS,
+    DEFAULT_LEAD_DAYS,
+    EventType,
+    Notification,
+    NotificationPref,
+    TargetType,
+)
 from notifications.services import create_notifications
 from permits.models import Permit, PermitQuerySet, PermitStatus
 
@@ -60,7 +67,7 @@ def process_in_batches(permits: PermitQuerySet, process_batch: Callable[[list[Pe
         with transaction.atomic():
             # A locked row is being revoked, or processed by a concurrent run. The next run checks it again.
             locked_permits = permits.select_for_update(of=["self"], no_key=True, skip_locked=True)
-            processed_count += process_batch(list(locked_permits.filter(id__in=batch_ids).with_is_renewed()))
+            processed_count += process_batch(list(locked_permits.filter(id__in=batch_ids).annotate_is_renewed()))
     return processed_count
 
 
@@ -79,20 +86,22 @@ def send_reminders(lead_days: int, current_date: date, permits: list[Permit]) ->
 
 def build_expiry_notification(permit: Permit) -> Notification:
     email_body = (
-        f"Permit {permit.number} ({permit.summary}) expired on {format_date(permit.valid_to, 'j F Y')}. "
+        f"Permit {permit.number} ({permit.summary}) expired on {format_date(permit.valid_to)}. "
         "Apply again in the Tsela app before this vehicle crosses the border."
     )
-    return build_notification(permit, event_type="expired", title="Permit expired", email_body=email_body)
+    return build_notification(permit, event_type=EventType.EXPIRED, title="Permit expired", email_body=email_body)
 
 
 def build_reminder(permit: Permit, current_date: date) -> Notification:
     remaining_days = (permit.valid_to - current_date).days
     deadline = {0: "today", 1: "tomorrow"}.get(remaining_days, f"in {remaining_days} days")
     email_body = (
-        f"Permit {permit.number} ({permit.summary}) is valid until {format_date(permit.valid_to, 'j F Y')}. "
+        f"Permit {permit.number} ({permit.summary}) is valid until {format_date(permit.valid_to)}. "
         "Renew it in the Tsela app by that date."
     )
-    return build_notification(permit, event_type="expiring", title=f"Permit expires {deadline}", email_body=email_body)
+    return build_notification(
+        permit, event_type=EventType.EXPIRING, title=f"Permit expires {deadline}", email_body=email_body
+    )
 
 
 def build_notification(permit: Permit, *, event_type: str, title: str, email_body: str) -> Notification:
@@ -101,7 +110,7 @@ def build_notification(permit: Permit, *, event_type: str, title: str, email_bod
         event_type=event_type,
         title=title,
         body=permit.summary,
-        target_type="permit",
+        target_type=TargetType.PERMIT,
         target_id=permit.id,
         email_body=email_body,
     )

@@ -6,8 +6,8 @@ import sys
 
 from django.conf import settings
 from django.utils import timezone
-from django.utils.dateformat import format as format_date
 
+from common.dates import format_date, format_datetime
 from permits.check_texts import INVALID_BANNERS
 from permits.models import Permit
 from permits.pdf_content import PageContent
@@ -33,9 +33,9 @@ def build_page_content(permit: Permit) -> PageContent:
             {"Vehicle": permit.registration, "VIN": permit.vin},
             {"Type": permit.get_permit_type_display(), "Country": permit.country_name},
             {"Entry post": permit.entry_post_name, "Exit post": permit.exit_post_name},
-            {"Valid from": format_date(permit.valid_from, "j F Y"), "Valid to": format_date(permit.valid_to, "j F Y")},
+            {"Valid from": format_date(permit.valid_from), "Valid to": format_date(permit.valid_to)},
         ],
-        created_at=format_date(timezone.localtime(), "j F Y, H:i"),
+        created_at=format_datetime(timezone.now()),
     )
 
 

@@ -15,7 +15,7 @@ OPEN_RENEWAL_STATUSES = ["draft", "awaiting_payment", "under_review", "info_requ
 def build_base_query() -> QuerySet[Permit, Any]:
     """Built once, because resolving the joins costs more than running the query. Callers evaluate only a copy."""
     return (
-        Permit.objects.with_is_renewed()
+        Permit.objects.annotate_is_renewed()
         .annotate(open_renewal=FilteredRelation("renewals", condition=Q(renewals__status__in=OPEN_RENEWAL_STATUSES)))
         .values(
             "id",

@@ -9,6 +9,7 @@ from psycopg.errors import ExclusionViolation
 
 from common.errors import ConflictError
 from notifications.live_events import publish_to_user
+from notifications.models import EventType, TargetType
 from notifications.services import create_notification
 from permits.models import VERIFY_CODE_LENGTH, Permit, PermitStatus
 from permits.signing import sign_fragment
@@ -91,10 +92,10 @@ def revoke_permit(permit: Permit, *, reason: str) -> Permit:
     permit.save(update_fields=["status", "revoked_at", "revocation_reason"])
     create_notification(
         user_id=permit.owner_id,
-        event_type="revoked",
+        event_type=EventType.REVOKED,
         title="Permit revoked",
         body=permit.summary,
-        target_type="permit",
+        target_type=TargetType.PERMIT,
         target_id=permit.id,
         email_body=f"Permit {permit.number} ({permit.summary}) is no longer valid.\n\nReason: {reason}",
     )

@@ -27,7 +27,6 @@ class PermitListView(ListAPIView):
 
     permission_classes = [IsOperator]
     serializer_class = PermitSerializer
-    filter_backends = []
 
     def get_queryset(self) -> QuerySet[Permit, Any]:
         query = validate_input(PermitListQuerySerializer, self.request.query_params)

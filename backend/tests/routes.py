@@ -11,31 +11,16 @@ from django.core.files.storage import default_storage
 
 from accounts.sessions import issue_authorization_code
 from accounts.tests.browser import CODE_CHALLENGE, CODE_VERIFIER
+from accounts.tests.factories import PROFILE_BODY
 from applications.models import PendingUpload
 from applications.tests.factories import ApplicationFactory, DocumentFactory, MessageFactory
 from applications.tests.helpers import create_expiring_permit
 from applications.tests.sample_files import build_image
 from notifications.tests.factories import NotificationFactory
-from vehicles.tests.factories import VehicleFactory
+from vehicles.tests.factories import VEHICLE_BODY, VehicleFactory
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.yaml"
 
-PROFILE = {
-    "legalName": "Sipho Dlamini",
-    "idNumber": "8503125999081",
-    "phone": "+27821234567",
-    "businessName": "Maloti Coaches",
-    "regNumber": "2018/999902/07",
-    "taxNumber": "0123456789",
-}
-VEHICLE = {
-    "registration": "KT 48 RM GP",
-    "vin": "YS2R4X20005399401",
-    "make": "Scania",
-    "type": "truck",
-    "gvmKg": 26000,
-    "seats": 2,
-}
 PREFS = {"expiry": True, "required": True, "messages": False, "leadDays": [30]}
 UPLOAD = {"kind": "insurance", "mime": "image/png", "sizeBytes": 1000}
 
@@ -128,13 +113,13 @@ ROUTES = [
     Route("DELETE /api/session", ANY_USER),
     Route("GET /api/me", ANY_USER),
     Route("PUT /api/me/push-token", ANY_USER, data={"pushToken": "installation-1"}),
-    Route("PUT /api/profile", ANY_OPERATOR, data=PROFILE),
+    Route("PUT /api/profile", ANY_OPERATOR, data=PROFILE_BODY),
     Route("POST /api/deletion-request", ANY_OPERATOR),
     Route("GET /api/catalog", ANY_USER),
     Route("GET /api/vehicles", ANY_OPERATOR, create_vehicle),
-    Route("POST /api/vehicles", ANY_OPERATOR, data=VEHICLE),
+    Route("POST /api/vehicles", ANY_OPERATOR, data=VEHICLE_BODY),
     Route("GET /api/vehicles/{id}", OWNER, create_vehicle),
-    Route("PUT /api/vehicles/{id}", OWNER, create_vehicle, VEHICLE),
+    Route("PUT /api/vehicles/{id}", OWNER, create_vehicle, VEHICLE_BODY),
     Route("DELETE /api/vehicles/{id}", OWNER, create_vehicle),
     Route("GET /api/applications", ANY_USER, create_under_review),
     Route("POST /api/applications", ANY_OPERATOR, data={"permitType": "goods", "country": "BW"}),

@@ -44,7 +44,7 @@ def test_api_rate_limit_says_when_to_retry(operator_client):
 
 
 @pytest.mark.usefixtures("_low_api_rate")
-def test_api_rate_limit_spares_other_user_at_same_address(operator_client):
+def test_api_rate_limit_does_not_affect_other_user_at_same_address(operator_client):
     for _ in range(3):
         operator_client.get("/api/me")
 

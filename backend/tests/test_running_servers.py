@@ -10,12 +10,12 @@ from redis import Redis
 from websockets.sync.client import connect
 
 from accounts.sessions import create_session
+from accounts.tests.factories import PROFILE_BODY
 from applications.tests.factories import ApplicationFactory
 from common.tests.processes import wait_until
 from notifications.live_events import get_user_group_name
 from notifications.models import Notification
 from notifications.tasks import REDELIVERY_DELAY, redeliver_notifications
-from tests.routes import PROFILE
 from tests.servers import ServerStack
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -116,7 +116,7 @@ def test_logs_hold_no_token_verify_code_or_profile_field(servers, operator, port
     token, verify_code = create_session(operator), ApplicationFactory(approved=True).permit.verify_code
 
     with create_http_client(getattr(servers, port_name), token) as client:
-        client.put("/api/profile", json=PROFILE)
+        client.put("/api/profile", json=PROFILE_BODY)
         client.get(f"/check/{verify_code}")
         client.get(f"/check/{verify_code}x")
         client.get(f"/auth/reset/MQ/{token}")
@@ -124,5 +124,5 @@ def test_logs_hold_no_token_verify_code_or_profile_field(servers, operator, port
         client.get(f"/end-of-{port_name}")
     wait_until(lambda: f"GET /end-of-{port_name}" in servers.read_log())
 
-    secrets = [token, verify_code, "Maloti", *PROFILE.values()]
+    secrets = [token, verify_code, "Maloti", *PROFILE_BODY.values()]
     assert [secret for secret in secrets if secret in servers.read_log()] == []

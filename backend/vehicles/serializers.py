@@ -2,17 +2,13 @@ from typing import Any
 
 from rest_framework import serializers
 
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, build_client_id_field, build_required_messages
 from vehicles.models import MAX_GVM_KG, MAX_SEATS, MIN_GVM_KG, MIN_SEATS, Vehicle, VehicleType
 from vehicles.validation import parse_kilograms, parse_registration, parse_vin
 
 MAX_INPUT_LENGTH = 60
 GVM_RANGE_MESSAGE = f"Enter a GVM from {MIN_GVM_KG} to {MAX_GVM_KG:,} kg."
 SEATS_RANGE_MESSAGE = f"Enter from {MIN_SEATS} to {MAX_SEATS} seats."
-
-
-def build_required_messages(message: str) -> dict[str, Any]:
-    return dict.fromkeys(("required", "blank", "null", "invalid_choice"), message)
 
 
 class KilogramsField(serializers.IntegerField):
@@ -59,7 +55,7 @@ class VehicleInputSerializer(CamelCaseSerializer):
 
 
 class NewVehicleSerializer(VehicleInputSerializer):
-    id = serializers.UUIDField(required=False, help_text="Chosen by the client, to make a retry safe.")
+    id = build_client_id_field()
 
 
 class VehicleQuerySerializer(CamelCaseSerializer):

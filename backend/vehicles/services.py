@@ -8,20 +8,12 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
-from common.errors import ConflictError
+from accounts.services import lock_user
+from common.errors import ConflictError, build_id_conflict
 from vehicles.models import OPEN_APPLICATION_STATUSES, Vehicle
 from vehicles.validation import build_registration_key
 
 MAX_VEHICLES_PER_OPERATOR = 5000
-
-
-def lock_owner(owner: User) -> None:
-    """Serialize one operator's inserts, so that counts and uniqueness checks hold. Precedes every other row lock."""
-    User.objects.select_for_update(no_key=True).only("pk").get(pk=owner.pk)
-
-
-def build_id_conflict() -> ConflictError:
-    return ConflictError("This could not be saved. Go back and start again.", code="id_conflict")
 
 
 def lock_vehicle(owner: User, vehicle_id: UUID) -> Vehicle:
@@ -56,7 +48,7 @@ def save_vehicle(vehicle: Vehicle, values: dict[str, Any]) -> Vehicle:
 @transaction.atomic
 def create_vehicle(owner: User, values: dict[str, Any], vehicle_id: UUID | None = None) -> Vehicle:
     """Add a vehicle. A retry with the same vehicle_id updates the vehicle that the first request created."""
-    lock_owner(owner)
+    lock_user(owner)
     vehicles = Vehicle.objects.filter_by_owner(owner.pk)
     if vehicle_id and Vehicle.objects.filter(pk=vehicle_id).exists():
         if not vehicles.filter(pk=vehicle_id).exists():
@@ -70,14 +62,14 @@ def create_vehicle(owner: User, values: dict[str, Any], vehicle_id: UUID | None 
 
 @transaction.atomic
 def update_vehicle(owner: User, vehicle_id: UUID, values: dict[str, Any]) -> Vehicle:
-    lock_owner(owner)
+    lock_user(owner)
     return save_vehicle(lock_vehicle(owner, vehicle_id), values)
 
 
 @transaction.atomic
 def delete_vehicle(owner: User, vehicle_id: UUID) -> None:
     vehicle = lock_vehicle(owner, vehicle_id)
-    if vehicle.permits.in_force_from(timezone.localdate()).exists():
+    if vehicle.permits.filter_in_force_from(timezone.localdate()).exists():
         raise ConflictError("This vehicle is on an active permit, so it cannot be deleted.", code="vehicle_in_use")
     if vehicle.applications.filter(status__in=OPEN_APPLICATION_STATUSES).exists():
         raise ConflictError("This vehicle is on an open application, so it cannot be deleted.", code="vehicle_in_use")

@@ -1,25 +1,15 @@
 """Normalizes vehicle fields as operators type, paste or scan them."""
 
 import re
-import unicodedata
 
 from rest_framework.exceptions import ValidationError
 
+from common.text import normalize_text
 from vehicles.models import MAX_REGISTRATION_LENGTH, VIN_LENGTH
 
 MIN_REGISTRATION_KEY_LENGTH = 2
 MAX_REGISTRATION_KEY_LENGTH = 12
 KILOGRAMS_PATTERN = re.compile(r"(?P<number>-?\d{1,3}(?:[ ,.]\d{3})+|-?\d+) ?(?:KG)?", re.ASCII)
-
-
-def normalize_text(text: str) -> str:
-    """Return text in upper case, with ASCII hyphens, single spaces and no invisible formatting characters."""
-    characters = (
-        "-" if unicodedata.category(character) == "Pd" else character
-        for character in unicodedata.normalize("NFKC", text)
-        if unicodedata.category(character) != "Cf"
-    )
-    return " ".join("".join(characters).upper().split())
 
 
 def build_registration_key(registration: str) -> str:

@@ -4,27 +4,30 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
 from accounts.permissions import IsOperator, get_request_user
-from common.api import BaseApiView, validate_input
+from common.api import validate_input
 from vehicles.eligibility import get_unavailable_reasons
 from vehicles.models import Vehicle, VehicleQuerySet
 from vehicles.serializers import NewVehicleSerializer, VehicleInputSerializer, VehicleQuerySerializer, VehicleSerializer
 from vehicles.services import create_vehicle, delete_vehicle, update_vehicle
 
 
-def get_fleet(owner: User) -> VehicleQuerySet:
+def get_vehicles_with_usage(owner: User) -> VehicleQuerySet:
     return Vehicle.objects.filter_by_owner(owner.pk).annotate_usage(timezone.localdate())
 
 
 def build_vehicle_response(owner: User, vehicle_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
-    return Response(VehicleSerializer(get_object_or_404(get_fleet(owner), pk=vehicle_id)).data, status_code)
+    return Response(
+        VehicleSerializer(get_object_or_404(get_vehicles_with_usage(owner), pk=vehicle_id)).data, status_code
+    )
 
 
-class VehicleListView(BaseApiView):
+class VehicleListView(GenericAPIView):
     permission_classes = (IsOperator,)
 
     @extend_schema(parameters=[VehicleQuerySerializer], responses=VehicleSerializer(many=True))
@@ -32,7 +35,7 @@ class VehicleListView(BaseApiView):
         """The operator's vehicles, ordered by registration."""
         owner = get_request_user(request)
         query = validate_input(VehicleQuerySerializer, request.query_params)
-        vehicles = self.paginate_queryset(get_fleet(owner).order_by("registration_key")) or []
+        vehicles = self.paginate_queryset(get_vehicles_with_usage(owner).order_by("registration_key")) or []
         reasons = get_unavailable_reasons(vehicles, owner=owner, **query) if "application_id" in query else {}
         serializer = VehicleSerializer(vehicles, many=True, context={"unavailable_reasons": reasons})
         return self.get_paginated_response(serializer.data)
@@ -46,7 +49,7 @@ class VehicleListView(BaseApiView):
         return build_vehicle_response(owner, vehicle.pk, status.HTTP_201_CREATED)
 
 
-class VehicleDetailView(BaseApiView):
+class VehicleDetailView(GenericAPIView):
     permission_classes = (IsOperator,)
 
     @extend_schema(responses=VehicleSerializer)

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 from rest_framework.test import APIClient
 
-from accounts.models import SessionToken
+from accounts.models import SessionToken, User
 from accounts.sessions import issue_authorization_code
 from accounts.tests.browser import (
     CODE_CHALLENGE,
@@ -119,6 +119,13 @@ def test_wrong_verifier_fails(api_client, account):
 def test_wrong_verifier_consumes_code(api_client, account):
     code = issue_authorization_code(account, CODE_CHALLENGE)
     exchange_code(api_client, code, "x" * 43)
+
+    assert exchange_code(api_client, code).status_code == 400
+
+
+def test_code_of_account_deactivated_since_fails(api_client, account):
+    code = issue_authorization_code(account, CODE_CHALLENGE)
+    User.objects.update(is_active=False)
 
     assert exchange_code(api_client, code).status_code == 400
 

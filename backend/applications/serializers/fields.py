@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from applications.models import MAX_TEXT_LENGTH
+from common.serializers import build_required_messages
 
 
 class BlankAsNullField(serializers.CharField):
@@ -24,11 +25,7 @@ def build_text_field(required_message: str) -> serializers.CharField:
     return serializers.CharField(
         max_length=MAX_TEXT_LENGTH,
         error_messages={
-            **dict.fromkeys(("required", "blank", "null"), required_message),
+            **build_required_messages(required_message),
             "max_length": f"Keep it to {MAX_TEXT_LENGTH:,} characters or fewer.",
         },
     )
-
-
-def build_client_id_field() -> serializers.UUIDField:
-    return serializers.UUIDField(required=False, help_text="Chosen by the client, to make a retry safe.")

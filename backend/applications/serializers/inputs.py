@@ -3,9 +3,9 @@
 from rest_framework import serializers
 
 from applications.models import DRAFT_STEP_COUNT, Status
-from applications.serializers.fields import build_client_id_field, build_text_field
+from applications.serializers.fields import build_text_field
 from catalog.models import PermitType
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, build_client_id_field
 
 MAX_AGE_DAYS = 3650
 

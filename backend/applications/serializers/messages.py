@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
 from accounts.models import Role
-from applications.serializers.fields import build_client_id_field, build_text_field
-from common.serializers import CamelCaseSerializer
+from applications.serializers.fields import build_text_field
+from common.serializers import CamelCaseSerializer, build_client_id_field
 
 
 class ThreadSerializer(CamelCaseSerializer):

@@ -5,6 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from applications.models import Application, Kind, Status
 from applications.services.documents import lock_editable_application
 from applications.services.stored_files import delete_documents
@@ -16,10 +17,9 @@ from applications.services.validation import (
 )
 from applications.transitions import build_status_conflict, lock_application, publish_application_event
 from catalog.models import DocumentKind
-from common.errors import ConflictError
+from common.errors import ConflictError, build_id_conflict
 from permits.services import publish_permit_change
 from vehicles.models import Vehicle
-from vehicles.services import build_id_conflict, lock_owner
 
 MAX_DRAFTS_PER_OPERATOR = 2000
 
@@ -105,7 +105,7 @@ def check_draft_count(owner: User) -> None:
 @transaction.atomic
 def create_draft(owner: User, fields: dict[str, Any], draft_id: UUID | None = None) -> Application:
     """Start a draft. A retry with the same draft_id updates the draft that the first request created."""
-    lock_owner(owner)
+    lock_user(owner)
     if existing := find_retried_draft(owner, draft_id):
         return update_application(existing.pk, fields) if existing.status == Status.DRAFT else existing
     check_draft_count(owner)

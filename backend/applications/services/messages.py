@@ -4,10 +4,10 @@ from django.db import transaction
 
 from accounts.models import User
 from applications.models import Application, Message, Status
-from applications.notices import notify_involved_reviewers, notify_operator
+from applications.notifications import notify_involved_reviewers, notify_operator
 from applications.transitions import build_status_conflict, lock_application, publish_application_event
-from common.errors import ConflictError
-from vehicles.services import build_id_conflict
+from common.errors import ConflictError, build_id_conflict
+from notifications.models import EventType
 
 MAX_MESSAGES_PER_APPLICATION = 1000
 
@@ -29,10 +29,10 @@ def send_message(application_id: UUID, *, sender: User, body: str, message_id: U
     rows = Application.objects.filter(pk=application.pk)
     if sender.pk == application.owner_id:
         rows.update(has_unread_for_reviewer=True)
-        notify_involved_reviewers(application, "message", "New message")
+        notify_involved_reviewers(application, EventType.MESSAGE, "New message")
     else:
         rows.update(has_unread_for_operator=True)
-        notify_operator(application, "message", "New message")
+        notify_operator(application, EventType.MESSAGE, "New message")
     publish_application_event(application, "message.created")
     return message
 

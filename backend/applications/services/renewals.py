@@ -7,16 +7,16 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from accounts.services import lock_user
 from applications.models import CURRENT_STATUSES, Application, Kind, Status
 from applications.services.document_reuse import copy_documents
 from applications.services.drafts import check_draft_count, find_retried_draft
 from applications.transitions import build_status_conflict
 from catalog.models import DocumentKind
 from common.errors import ConflictError
-from permits.models import RENEWAL_WINDOW, Permit
+from permits.models import RENEWAL_WINDOW, Permit, PermitStatus
 from permits.services import publish_permit_change
 from vehicles.models import Vehicle
-from vehicles.services import lock_owner
 
 VEHICLE_STEP = 2
 
@@ -29,7 +29,7 @@ def lock_permit_vehicle(permit_id: UUID) -> Permit:
 
 def get_renewal_refusal(permit: Permit) -> str | None:
     today = timezone.localdate()
-    if permit.status == Permit.Status.REVOKED:
+    if permit.status == PermitStatus.REVOKED:
         return "A revoked permit cannot be renewed."
     if permit.valid_to < today:
         return "This permit has expired. Apply for a new one."
@@ -77,14 +77,14 @@ def check_can_apply_again(source: Application) -> None:
     if source.status in CURRENT_STATUSES:
         raise build_status_conflict(source)
     permit = source.permit
-    if permit and permit.status != Permit.Status.REVOKED and permit.valid_to >= timezone.localdate():
+    if permit and permit.status != PermitStatus.REVOKED and permit.valid_to >= timezone.localdate():
         raise ConflictError("This permit is still valid. Renew it instead.", code="permit_still_valid")
 
 
 @transaction.atomic
 def apply_again(source: Application, draft_id: UUID | None = None) -> Application:
     """Start a draft from a closed application: a renewal where one is still possible, otherwise a new application."""
-    lock_owner(source.owner)
+    lock_user(source.owner)
     if existing := find_retried_draft(source.owner, draft_id):
         return existing
     check_can_apply_again(source)
@@ -109,8 +109,8 @@ def convert_to_new_application(draft: Application) -> None:
 
 
 @transaction.atomic
-def convert_lapsed_renewal_drafts() -> int:
-    """Convert the renewal drafts of permits that are past valid_to, and return their count."""
+def convert_lapsed_renewal_drafts() -> None:
+    """Convert the renewal drafts of permits that are past valid_to."""
     drafts = (
         Application.objects.filter(status=Status.DRAFT, renews_permit__valid_to__lt=timezone.localdate())
         .select_related("renews_permit")
@@ -118,4 +118,3 @@ def convert_lapsed_renewal_drafts() -> int:
     )
     for draft in drafts:
         convert_to_new_application(draft)
-    return len(drafts)

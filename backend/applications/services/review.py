@@ -7,13 +7,15 @@ from django.utils import timezone
 
 from accounts.models import User
 from applications.models import Application, Status
-from applications.notices import describe_application, notify_operator
+from applications.notifications import describe_application, notify_operator
 from applications.transitions import (
     apply_transition,
     check_transition,
     lock_application,
     lock_application_with_vehicle,
 )
+from common.dates import format_date
+from notifications.models import EventType, TargetType
 from notifications.services import create_notification
 from permits.models import Permit
 from permits.services import issue_permit
@@ -29,14 +31,14 @@ def calculate_valid_from(application: Application) -> date:
 def notify_approval(application: Application, permit: Permit) -> None:
     create_notification(
         user_id=application.owner_id,
-        event_type="approved",
+        event_type=EventType.APPROVED,
         title="Permit approved",
         body=describe_application(application),
-        target_type="permit",
+        target_type=TargetType.PERMIT,
         target_id=permit.pk,
         email_body=(
             f"Permit {permit.number} ({describe_application(application)}) is valid from "
-            f"{permit.valid_from:%d %B %Y} to {permit.valid_to:%d %B %Y}.\n\n"
+            f"{format_date(permit.valid_from)} to {format_date(permit.valid_to)}.\n\n"
             "Open Tsela once before you travel, so that the permit is saved on your phone and opens without signal."
         ),
     )
@@ -76,7 +78,7 @@ def reject_application(application_id: UUID, *, expected_version: int, reviewer:
     application.decided_at = timezone.now()
     apply_transition(application, Status.REJECTED, actor=reviewer, note=reason)
     email_body = f"Your application ({describe_application(application)}) was rejected.\n\nReason: {reason}"
-    notify_operator(application, "rejected", "Application rejected", email_body)
+    notify_operator(application, EventType.REJECTED, "Application rejected", email_body)
     return application
 
 
@@ -88,5 +90,5 @@ def request_information(application_id: UUID, *, expected_version: int, reviewer
     application.reviewer = reviewer
     apply_transition(application, Status.INFO_REQUESTED, actor=reviewer, note=text)
     email_body = f"The reviewer needs more for your application ({describe_application(application)}):\n\n{text}"
-    notify_operator(application, "info_requested", "More information needed", email_body)
+    notify_operator(application, EventType.INFO_REQUESTED, "More information needed", email_body)
     return application

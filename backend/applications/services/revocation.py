@@ -4,10 +4,10 @@ from django.db import transaction
 
 from accounts.models import User
 from applications.models import OPEN_STATUSES, Application, Status
-from applications.notices import describe_application, notify_operator
+from applications.notifications import describe_application, notify_operator
 from applications.services.renewals import convert_to_new_application, lock_permit_vehicle
 from applications.transitions import apply_transition, publish_application_event
-from permits.models import Permit
+from permits.models import Permit, PermitStatus
 from permits.services import revoke_permit
 
 SURRENDER_REASON = "Surrendered by the holder."
@@ -34,7 +34,7 @@ def revoke_permit_and_renewals(permit_id: UUID, *, actor: User, reason: str) -> 
             convert_to_new_application(renewal)
         elif renewal.status in OPEN_STATUSES:
             cancel_renewal(renewal, permit, actor)
-        elif renewal.permit and renewal.permit.status == Permit.Status.ACTIVE:
+        elif renewal.permit and renewal.permit.status == PermitStatus.ACTIVE:
             revoke_permit(renewal.permit, reason=reason)
             publish_application_event(renewal)
     return permit

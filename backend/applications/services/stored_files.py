@@ -30,15 +30,12 @@ def delete_documents(documents: QuerySet[Document]) -> None:
     documents.delete()
 
 
-def delete_due_files() -> int:
-    """Delete each due file that no Document refers to, and return their count. Safe to interrupt and to repeat."""
-    deleted_count = 0
+def delete_due_files() -> None:
+    """Delete each due file that no Document refers to. Safe to interrupt and to repeat."""
     for deletion in FileDeletion.objects.filter(due_at__lte=timezone.now()).iterator():
         if not Document.objects.filter(file_key=deletion.file_key).exists():
             delete_file(deletion.file_key)
-            deleted_count += 1
         deletion.delete()
-    return deleted_count
 
 
 def delete_expired_uploads() -> None:

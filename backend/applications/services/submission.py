@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from accounts.models import OperatorProfile
 from applications.models import OPEN_STATUSES, Application, Kind, Status
-from applications.notices import notify_involved_reviewers
+from applications.notifications import notify_involved_reviewers
 from applications.services.renewals import convert_to_new_application, is_lapsed_renewal
 from applications.services.validation import (
     get_border_post_error,
@@ -24,6 +24,7 @@ from applications.transitions import (
 )
 from catalog.models import Tariff
 from common.errors import ConflictError
+from notifications.models import EventType
 from vehicles.eligibility import DUPLICATE_MESSAGE, find_duplicate_vehicle_ids
 from vehicles.models import Vehicle
 
@@ -103,5 +104,5 @@ def resubmit_application(application_id: UUID) -> Application:
         raise build_status_conflict(application)
     prepare_for_review(application)
     apply_transition(application, Status.UNDER_REVIEW, actor=application.owner)
-    notify_involved_reviewers(application, "resubmitted", "Application resubmitted")
+    notify_involved_reviewers(application, EventType.RESUBMITTED, "Application resubmitted")
     return application

@@ -39,7 +39,7 @@ def create_expiring_permit(owner, days_left=30):
     return ApplicationFactory(owner=owner, approved=True, with_documents=True, permit__valid_to=valid_to).permit
 
 
-def create_renewal(permit, **fields):
-    start_date = permit.valid_to + timedelta(days=1)
-    defaults = {"owner": permit.owner, "vehicle": permit.vehicle, "start_date": start_date}
-    return ApplicationFactory(renews_permit=permit, **{**defaults, **fields})
+def create_renewal(renewed_permit, **fields):
+    start_date = renewed_permit.valid_to + timedelta(days=1)
+    defaults = {"owner": renewed_permit.owner, "vehicle": renewed_permit.vehicle, "start_date": start_date}
+    return ApplicationFactory(renews_permit=renewed_permit, **{**defaults, **fields})

@@ -13,8 +13,7 @@ from applications.tests.sample_files import build_image
 from common.tests.concurrency import THREAD_COUNT, run_concurrently
 from permits.models import Permit
 from vehicles.models import Vehicle
-from vehicles.tests.factories import VehicleFactory
-from vehicles.tests.test_input import VALID_BODY
+from vehicles.tests.factories import VEHICLE_BODY, VehicleFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -110,7 +109,9 @@ def test_vehicle_is_either_deleted_or_submitted(operator):
 
 
 def test_adding_same_vehicle_leaves_one(operator):
-    status_codes = send_concurrently(build_request(operator, "/api/vehicles", VALID_BODY) for _ in range(THREAD_COUNT))
+    status_codes = send_concurrently(
+        build_request(operator, "/api/vehicles", VEHICLE_BODY) for _ in range(THREAD_COUNT)
+    )
 
     assert Counter(status_codes) == {201: 1, 400: THREAD_COUNT - 1}
     assert Vehicle.objects.count() == 1

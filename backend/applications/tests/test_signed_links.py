@@ -14,7 +14,8 @@ from applications.tests.factories import ApplicationFactory
 from applications.tests.helpers import request_upload
 from applications.tests.sample_files import build_image
 from common.storage import create_download_link, create_upload_link
-from common.tests.minio import find_free_port, run_minio
+from common.tests.minio import run_minio
+from common.tests.processes import find_free_port
 
 pytestmark = pytest.mark.django_db
 

@@ -5,7 +5,7 @@ from accounts.models import OperatorProfile
 from applications.models import Application
 from applications.tests.factories import ApplicationFactory
 from applications.tests.helpers import get_detail, get_relative_date, post_action, post_decision
-from catalog.models import Tariff
+from catalog.models import Country, Tariff
 from permits.tests.factories import PermitFactory
 from vehicles.models import Vehicle
 
@@ -18,7 +18,7 @@ def draft(operator):
 
 
 @pytest.fixture
-def returned_application(operator):
+def info_requested_application(operator):
     return ApplicationFactory(owner=operator, info_requested=True, with_documents=True)
 
 
@@ -139,14 +139,14 @@ def test_database_refuses_incomplete_submitted_application():
         ApplicationFactory(awaiting_payment=True, start_date=None)
 
 
-def test_resubmit_returns_application_to_review(operator_client, returned_application):
-    assert post_action(operator_client, returned_application, "resubmit").json()["status"] == "under_review"
+def test_resubmit_returns_application_to_review(operator_client, info_requested_application):
+    assert post_action(operator_client, info_requested_application, "resubmit").json()["status"] == "under_review"
 
 
-def test_repeated_resubmit_changes_nothing(operator_client, returned_application):
-    first_detail = post_action(operator_client, returned_application, "resubmit").json()
+def test_repeated_resubmit_changes_nothing(operator_client, info_requested_application):
+    first_detail = post_action(operator_client, info_requested_application, "resubmit").json()
 
-    assert post_action(operator_client, returned_application, "resubmit").json() == first_detail
+    assert post_action(operator_client, info_requested_application, "resubmit").json() == first_detail
 
 
 def test_resubmit_does_not_skip_payment(operator_client, operator):
@@ -155,25 +155,30 @@ def test_resubmit_does_not_skip_payment(operator_client, operator):
     assert post_action(operator_client, application, "resubmit").status_code == 409
 
 
-def test_reviewer_sees_corrected_vehicle_only_after_resubmit(operator_client, reviewer_client, returned_application):
+def test_reviewer_sees_corrected_vehicle_only_after_resubmit(
+    operator_client, reviewer_client, info_requested_application
+):
     Vehicle.objects.update(make="Scania")
-    make_before = get_detail(reviewer_client, returned_application)["vehicle"]["make"]
+    make_before = get_detail(reviewer_client, info_requested_application)["vehicle"]["make"]
 
-    post_action(operator_client, returned_application, "resubmit")
+    post_action(operator_client, info_requested_application, "resubmit")
 
-    assert (make_before, get_detail(reviewer_client, returned_application)["vehicle"]["make"]) == ("Volvo", "Scania")
-
-
-def test_superseded_document_does_not_satisfy_resubmit(operator_client, returned_application):
-    operator_client.delete(f"/api/documents/{returned_application.documents.first().id}")
-
-    assert "documents" in post_action(operator_client, returned_application, "resubmit").json()["fieldErrors"]
+    assert (make_before, get_detail(reviewer_client, info_requested_application)["vehicle"]["make"]) == (
+        "Volvo",
+        "Scania",
+    )
 
 
-def test_resubmit_accepts_start_date_that_passed_during_review(operator_client, returned_application):
+def test_superseded_document_does_not_satisfy_resubmit(operator_client, info_requested_application):
+    operator_client.delete(f"/api/documents/{info_requested_application.documents.first().id}")
+
+    assert "documents" in post_action(operator_client, info_requested_application, "resubmit").json()["fieldErrors"]
+
+
+def test_resubmit_accepts_start_date_that_passed_during_review(operator_client, info_requested_application):
     Application.objects.update(start_date=get_relative_date(-3))
 
-    assert post_action(operator_client, returned_application, "resubmit").status_code == 200
+    assert post_action(operator_client, info_requested_application, "resubmit").status_code == 200
 
 
 def test_resubmit_notifies_reviewer_who_asked(operator_client, operator, reviewer_client, reviewer):
@@ -183,3 +188,15 @@ def test_resubmit_notifies_reviewer_who_asked(operator_client, operator, reviewe
     post_action(operator_client, application, "resubmit")
 
     assert reviewer.notifications.get().event_type == "resubmitted"
+
+
+def test_resubmit_validates_corrected_vehicle(operator_client, info_requested_application):
+    Vehicle.objects.update(gvm_kg=3500)
+
+    assert "vehicleId" in post_action(operator_client, info_requested_application, "resubmit").json()["fieldErrors"]
+
+
+def test_submit_refuses_country_deactivated_since_draft(operator_client, draft):
+    Country.objects.filter(pk=draft.country_id).update(is_active=False)
+
+    assert post_action(operator_client, draft, "submit").json()["fieldErrors"].keys() == {"country"}

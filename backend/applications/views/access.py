@@ -3,15 +3,15 @@ from typing import Any
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
+from rest_framework.generics import GenericAPIView
 from rest_framework.permissions import SAFE_METHODS, IsAuthenticated
 from rest_framework.request import Request
 
 from accounts.permissions import IsOperator, get_request_user
 from applications.models import Application
-from common.api import BaseApiView
 
 
-class OperatorWriteView(BaseApiView):
+class OperatorWriteView(GenericAPIView):
     """Both roles can read. Only an operator can write."""
 
     def get_permissions(self) -> Sequence[Any]:

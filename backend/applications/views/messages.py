@@ -1,5 +1,6 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -8,10 +9,10 @@ from accounts.permissions import get_request_user
 from applications.serializers.messages import MessageSerializer, NewMessageSerializer, ThreadSerializer
 from applications.services.messages import mark_messages_read, send_message
 from applications.views.access import get_visible_application
-from common.api import BaseApiView, validate_input
+from common.api import validate_input
 
 
-class MessageListView(BaseApiView):
+class MessageListView(GenericAPIView):
     @extend_schema(parameters=[ThreadSerializer], responses=MessageSerializer(many=True))
     def get(self, request: Request) -> Response:
         """An application's messages, newest first."""

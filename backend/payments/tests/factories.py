@@ -19,7 +19,6 @@ class PaymentFactory(factory.django.DjangoModelFactory):
             received_cents=factory.SelfAttribute("amount_cents"),
             received_currency=factory.SelfAttribute("currency"),
         )
-        failed = factory.Trait(status=PaymentStatus.FAILED, is_settled=True)
 
     application = factory.SubFactory(ApplicationFactory, awaiting_payment=True)
     amount_cents = factory.SelfAttribute("application.fee_cents")

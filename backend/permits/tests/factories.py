@@ -5,7 +5,7 @@ from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
-from permits.models import VERIFY_CODE_LENGTH, Permit
+from permits.models import VERIFY_CODE_LENGTH, Permit, PermitStatus
 from permits.services import allocate_permit_number, calculate_valid_to
 from permits.signing import sign_fragment
 from vehicles.tests.factories import VehicleFactory
@@ -19,11 +19,11 @@ class PermitFactory(factory.django.DjangoModelFactory):
 
     class Params:
         expired = factory.Trait(
-            status=Permit.Status.EXPIRED,
+            status=PermitStatus.EXPIRED,
             valid_to=factory.LazyFunction(lambda: timezone.localdate() - timedelta(days=30)),
         )
         revoked = factory.Trait(
-            status=Permit.Status.REVOKED,
+            status=PermitStatus.REVOKED,
             revoked_at=factory.LazyFunction(timezone.now),
             revocation_reason="The roadworthy certificate was withdrawn.",
         )

@@ -1,15 +1,8 @@
 import pytest
 
-from accounts.models import User
 from permits.tests.factories import PermitFactory
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def administrator_client(client):
-    client.force_login(User.objects.create_superuser("administrator@example.test"))
-    return client
 
 
 def test_search_finds_permit_by_number(administrator_client):

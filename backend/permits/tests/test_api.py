@@ -3,9 +3,11 @@ from datetime import date
 import pytest
 import time_machine
 
+from applications.models import CURRENT_STATUSES
 from applications.tests.factories import ApplicationFactory
+from applications.tests.helpers import create_renewal
+from permits.selectors import OPEN_RENEWAL_STATUSES
 from permits.tests.factories import PermitFactory
-from permits.tests.renewals import create_renewal
 
 pytestmark = pytest.mark.django_db
 
@@ -119,3 +121,7 @@ def test_detail_needs_one_query_after_authentication(operator, operator_client, 
 
     with django_assert_num_queries(2):
         operator_client.get(f"/api/permits/{permit.id}")
+
+
+def test_open_renewal_statuses_match_applications_app():
+    assert set(OPEN_RENEWAL_STATUSES) == set(CURRENT_STATUSES)

@@ -7,7 +7,7 @@ import time_machine
 from django.db import IntegrityError
 
 from common.errors import ConflictError
-from common.tests.concurrency import run_concurrently
+from common.tests.concurrency import THREAD_COUNT, run_concurrently
 from notifications.models import Notification
 from permits.models import Permit
 from permits.services import calculate_valid_to, issue_permit, revoke_permit
@@ -61,9 +61,9 @@ def test_number_uses_year_of_approval_in_agency_time_zone():
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_issues_get_distinct_numbers():
-    run_concurrently([partial(issue_for_vehicle, vehicle) for vehicle in VehicleFactory.create_batch(12)])
+    run_concurrently([partial(issue_for_vehicle, vehicle) for vehicle in VehicleFactory.create_batch(THREAD_COUNT)])
 
-    assert len(set(Permit.objects.values_list("number", flat=True))) == 12
+    assert len(set(Permit.objects.values_list("number", flat=True))) == THREAD_COUNT
 
 
 def test_verify_code_is_32_random_characters():

@@ -6,14 +6,14 @@ import time_machine
 from django.core.management import call_command
 from django.utils import timezone
 
-from common.tests.concurrency import run_concurrently
+from applications.tests.helpers import create_renewal
+from common.tests.concurrency import THREAD_COUNT, run_concurrently
 from notifications.models import Notification, NotificationPref
 from permits import nightly_job
 from permits.models import Permit
 from permits.nightly_job import run_nightly_job
 from permits.tasks import run_nightly_permit_job
 from permits.tests.factories import PermitFactory
-from permits.tests.renewals import create_renewal
 
 pytestmark = pytest.mark.django_db
 
@@ -97,7 +97,7 @@ def test_second_run_changes_nothing():
 
 
 @pytest.mark.parametrize("remaining_days", [30, -1])
-def test_revoked_permit_is_left_alone(remaining_days):
+def test_revoked_permit_is_skipped(remaining_days):
     create_permit(remaining_days, revoked=True)
 
     run_nightly_job()
@@ -145,7 +145,7 @@ def test_run_killed_halfway_is_completed_by_next_run(monkeypatch, remaining_days
 def test_concurrent_runs_notify_once_per_permit():
     expected_ids = sorted(create_permit(remaining_days).id for remaining_days in (-1, 7, 30))
 
-    run_concurrently([run_nightly_job] * 12)
+    run_concurrently([run_nightly_job] * THREAD_COUNT)
 
     assert sorted(Notification.objects.values_list("target_id", flat=True)) == expected_ids
 

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from django.db import connection, transaction
@@ -9,6 +10,7 @@ from accounts.tests.factories import OperatorFactory
 from applications.tests.factories import ApplicationFactory
 from applications.transitions import lock_application
 from common.errors import ConflictError
+from common.tests.concurrency import run_concurrently
 from common.tests.processes import wait_until
 from privacy.clearing import clear_personal_data
 from privacy.models import DeletionRequest
@@ -53,3 +55,9 @@ def test_profile_save_that_was_authenticated_before_clearing_is_refused(requeste
 
     with pytest.raises(ConflictError):
         save_profile(requester, {"legal_name": "Zanele Qwabe"})
+
+
+def test_two_administrators_clear_once(requester, mailoutbox):
+    run_concurrently([partial(clear_personal_data, DeletionRequest.objects.get()) for _ in range(2)])
+
+    assert len(mailoutbox) == 1

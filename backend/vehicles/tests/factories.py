@@ -4,13 +4,19 @@ from accounts.tests.factories import OperatorFactory
 from vehicles.models import Vehicle, VehicleType
 from vehicles.validation import build_registration_key
 
+VEHICLE_BODY = {
+    "registration": "LM 21 ZX GP",
+    "vin": "AZZTEST0000000001",
+    "make": "Volvo",
+    "type": "truck",
+    "gvmKg": 26_000,
+    "seats": 2,
+}
+
 
 class VehicleFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Vehicle
-
-    class Params:
-        bus = factory.Trait(type=VehicleType.BUS, gvm_kg=18_000, seats=60)
 
     owner = factory.SubFactory(OperatorFactory)
     registration = factory.Sequence(lambda index: f"ZZ {index:04d} GP")

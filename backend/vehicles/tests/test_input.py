@@ -1,20 +1,12 @@
 import pytest
 
 from vehicles.serializers import VehicleInputSerializer
+from vehicles.tests.factories import VEHICLE_BODY
 from vehicles.validation import build_registration_key
-
-VALID_BODY = {
-    "registration": "LM 21 ZX GP",
-    "vin": "AZZTEST0000000001",
-    "make": "Volvo",
-    "type": "truck",
-    "gvmKg": 26_000,
-    "seats": 2,
-}
 
 
 def parse_body(**overrides):
-    serializer = VehicleInputSerializer(data={**VALID_BODY, **overrides})
+    serializer = VehicleInputSerializer(data={**VEHICLE_BODY, **overrides})
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data
 
@@ -70,7 +62,7 @@ def test_gvm_accepts_thousands_separators_and_unit(value):
     ],
 )
 def test_invalid_value_names_its_cause(field_name, value, expected_code):
-    serializer = VehicleInputSerializer(data={**VALID_BODY, field_name: value})
+    serializer = VehicleInputSerializer(data={**VEHICLE_BODY, field_name: value})
 
     assert not serializer.is_valid()
     assert {name: errors[0].code for name, errors in serializer.errors.items()} == {field_name: expected_code}

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from accounts.models import Role
 from applications.models import Application
+from notifications.models import TargetType
 from notifications.services import create_notification
 
 
@@ -17,7 +18,7 @@ def notify_operator(application: Application, event_type: str, title: str, email
         event_type=event_type,
         title=title,
         body=describe_application(application),
-        target_type="application",
+        target_type=TargetType.APPLICATION,
         target_id=application.pk,
         email_body=email_body,
     )
@@ -37,6 +38,6 @@ def notify_involved_reviewers(application: Application, event_type: str, title: 
             event_type=event_type,
             title=title,
             body=describe_application(application),
-            target_type="application",
+            target_type=TargetType.APPLICATION,
             target_id=application.pk,
         )
