@@ -2,6 +2,7 @@ import pytest
 
 from applications.tests.helpers import create_expiring_permit, create_renewal, get_detail, post_decision
 from permits.models import Permit
+from vehicles.tests.factories import VehicleFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -73,3 +74,38 @@ def test_vehicle_can_be_deleted_after_surrender(operator_client, permit):
     operator_client.post(f"/api/permits/{permit.id}/surrender")
 
     assert operator_client.delete(f"/api/vehicles/{permit.vehicle_id}").status_code == 204
+
+
+@pytest.mark.parametrize("action", ["surrender", "revoke"])
+def test_paid_renewal_of_same_vehicle_is_cancelled_with_refund_notice(operator_client, reviewer_client, permit, action):
+    create_renewal(permit, under_review=True)
+    client = operator_client if action == "surrender" else reviewer_client
+
+    client.post(f"/api/permits/{permit.id}/{action}", {"reason": "Forged insurance."})
+
+    assert "will refund" in permit.owner.notifications.get(event_type="cancelled").email_body
+
+
+def test_surrender_keeps_approved_renewal_of_another_vehicle(operator_client, reviewer_client, permit):
+    renewal = create_renewal(permit, under_review=True, vehicle=VehicleFactory(owner=permit.owner))
+    post_decision(reviewer_client, renewal, "approve")
+
+    operator_client.post(f"/api/permits/{permit.id}/surrender")
+
+    assert get_detail(operator_client, renewal)["permit"]["status"] == "active"
+
+
+def test_surrender_keeps_open_renewal_of_another_vehicle(operator_client, permit):
+    renewal = create_renewal(permit, under_review=True, vehicle=VehicleFactory(owner=permit.owner))
+
+    operator_client.post(f"/api/permits/{permit.id}/surrender")
+
+    assert get_detail(operator_client, renewal)["status"] == "under_review"
+
+
+def test_revoke_cancels_open_renewal_of_another_vehicle(reviewer_client, permit):
+    renewal = create_renewal(permit, under_review=True, vehicle=VehicleFactory(owner=permit.owner))
+
+    post_revocation(reviewer_client, permit)
+
+    assert get_detail(reviewer_client, renewal)["status"] == "cancelled"
