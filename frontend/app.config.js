@@ -91,6 +91,7 @@ module.exports = () => {
       ['./plugins/withNotificationIcon', { image: './assets/notification-icon.png' }],
       ['./plugins/withAsyncStorageSize', { megabytes: 50 }],
       './plugins/withLegacyCameraStorage',
+      './plugins/withoutForcedDarkMode',
     ],
   };
 };

@@ -29,6 +29,7 @@ async function findAndroidProblems(androidDirectory) {
     $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
   );
   const gradleProperties = fs.readFileSync(path.join(androidDirectory, 'gradle.properties'), 'utf8');
+  const styles = fs.readFileSync(path.join(mainDirectory, 'res/values/styles.xml'), 'utf8');
   const hasFile = (filePath) => fs.existsSync(path.join(mainDirectory, filePath));
 
   return findMismatches('Android project', {
@@ -41,6 +42,7 @@ async function findAndroidProblems(androidDirectory) {
     allowBackup: [application['android:allowBackup'], 'false'],
     usesCleartextTraffic: [application['android:usesCleartextTraffic'], 'false'],
     schemes: [AndroidConfig.Scheme.getSchemesFromManifest(document), ['tsela']],
+    forceDarkAllowed: [styles.match(/"android:forceDarkAllowed"[^>]*>(\w+)/)?.[1], 'false'],
     'the notification icon': [hasFile('res/drawable-xxxhdpi/notification_icon.png'), true],
     'the adaptive icon': [hasFile('res/mipmap-anydpi-v26/ic_launcher.xml'), true],
     'the Firebase file': [hasFile('../../google-services.json'), true],
