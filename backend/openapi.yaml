@@ -1778,8 +1778,6 @@ paths:
           description: Rate limit reached
     post:
       operationId: messages_create
-      description: A view with pagination whose handlers validate their own query
-        parameters.
       tags:
       - messages
       requestBody:
@@ -2888,8 +2886,6 @@ paths:
           description: Rate limit reached
     post:
       operationId: vehicles_create
-      description: A view with pagination whose handlers validate their own query
-        parameters.
       tags:
       - vehicles
       requestBody:
@@ -2964,8 +2960,6 @@ paths:
   /api/vehicles/{id}:
     get:
       operationId: vehicles_retrieve
-      description: A view with pagination whose handlers validate their own query
-        parameters.
       parameters:
       - in: path
         name: id
@@ -3016,8 +3010,6 @@ paths:
           description: Rate limit reached
     put:
       operationId: vehicles_update
-      description: A view with pagination whose handlers validate their own query
-        parameters.
       parameters:
       - in: path
         name: id
