@@ -10,7 +10,7 @@ from rest_framework.exceptions import ValidationError
 from accounts.models import User
 from accounts.services import lock_user
 from common.errors import ConflictError, build_id_conflict
-from vehicles.models import OPEN_APPLICATION_STATUSES, Vehicle
+from vehicles.models import OPEN_APPLICATION_STATUSES, Vehicle, build_active_permit_filter
 from vehicles.validation import build_registration_key
 
 MAX_VEHICLES_PER_OPERATOR = 5000
@@ -36,11 +36,27 @@ def check_vehicle_is_unique(vehicle: Vehicle) -> None:
         raise ValidationError(field_errors, code="unique")
 
 
+def check_vin_is_not_in_use(vehicle: Vehicle) -> None:
+    """Refuse a VIN that was edited off another vehicle whose permit or open application still holds it.
+
+    The duplicate rule compares vehicle rows, so a second row for the same VIN would escape it.
+    """
+    other_vehicles = Vehicle.objects.filter_by_owner(vehicle.owner_id).exclude(pk=vehicle.pk)
+    for usage_filter in (
+        build_active_permit_filter(timezone.localdate()) & Q(permits__vin=vehicle.vin),
+        Q(applications__status__in=OPEN_APPLICATION_STATUSES, applications__vin=vehicle.vin),
+    ):
+        if match := other_vehicles.filter(usage_filter).first():
+            message = f"This VIN is on a permit or open application of your vehicle {match.registration}."
+            raise ValidationError({"vin": [message]}, code="unique")
+
+
 def save_vehicle(vehicle: Vehicle, values: dict[str, Any]) -> Vehicle:
     for field_name, value in values.items():
         setattr(vehicle, field_name, value)
     vehicle.registration_key = build_registration_key(vehicle.registration)
     check_vehicle_is_unique(vehicle)
+    check_vin_is_not_in_use(vehicle)
     vehicle.save()
     return vehicle
 

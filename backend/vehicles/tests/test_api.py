@@ -175,3 +175,15 @@ def test_vehicle_is_available_for_renewal_of_its_own_permit(operator_client, veh
 
 def test_open_statuses_match_applications_app():
     assert set(OPEN_APPLICATION_STATUSES) == set(OPEN_STATUSES)
+
+
+@pytest.mark.parametrize("status", ["approved", "under_review"])
+def test_vin_edited_off_a_vehicle_in_use_cannot_be_added_again(operator_client, vehicle, status):
+    ApplicationFactory(owner=vehicle.owner, vehicle=vehicle, **{status: True})
+    Vehicle.objects.update(vin="AZZTEST0000009999", registration="ZZZ 999 L", registration_key="ZZZ999L")
+
+    response = operator_client.post("/api/vehicles", VEHICLE_BODY)
+
+    assert response.json()["fieldErrors"] == {
+        "vin": ["This VIN is on a permit or open application of your vehicle ZZZ 999 L."]
+    }
