@@ -5,6 +5,7 @@ from django.contrib.auth.models import Group
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from accounts.lockout import delete_sign_in_records
 from accounts.models import User
 from accounts.services import invite_reviewer, request_password_reset
 from accounts.sessions import end_all_sessions
@@ -50,6 +51,9 @@ class UserAdmin(admin.ModelAdmin):
         obj.save()
         if not obj.is_active or "email" in form.changed_data:
             end_all_sessions(obj)
+        if "email" in form.changed_data:
+            # Clearing finds these records by the current address only.
+            delete_sign_in_records(form.initial["email"])
 
     @admin.action(description="Email a password reset link", permissions=["change"])
     def send_reset_links(self, request: HttpRequest, queryset: QuerySet[User]) -> None:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from axes.models import AccessAttempt
+from axes.models import AccessAttempt, AccessFailureLog, AccessLog
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 
@@ -18,3 +18,8 @@ def render_lockout(request: HttpRequest, *args: Any) -> HttpResponse:
 
 def clear_lockout(email: str) -> None:
     AccessAttempt.objects.filter(username=email).delete()
+
+
+def delete_sign_in_records(email: str) -> None:
+    for model in (AccessAttempt, AccessFailureLog, AccessLog):
+        model.objects.filter(username=email).delete()

@@ -2,12 +2,12 @@
 
 from contextlib import suppress
 
-from axes.models import AccessAttempt, AccessFailureLog, AccessLog
 from django.contrib.admin.models import LogEntry
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from accounts.lockout import delete_sign_in_records
 from accounts.models import OperatorProfile, User
 from accounts.services import lock_user
 from accounts.sessions import end_all_sessions
@@ -96,8 +96,7 @@ def _close_unpaid_applications(applications: list[Application]) -> None:
 
 
 def _delete_log_entries(user: User) -> None:
-    for model in (AccessAttempt, AccessFailureLog, AccessLog):
-        model.objects.filter(username=user.email).delete()
+    delete_sign_in_records(user.email)
     # An admin log entry about a sign-in record quotes the email between spaces.
     LogEntry.objects.filter(Q(object_id=str(user.id)) | Q(object_repr__contains=f" {user.email} ")).delete()
 

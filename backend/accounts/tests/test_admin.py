@@ -1,4 +1,5 @@
 import pytest
+from axes.models import AccessLog
 from django.core import mail
 
 from accounts.models import User
@@ -54,3 +55,12 @@ def test_sign_out_action_ends_sessions(administrator_client, operator, operator_
 
 def test_user_list_finds_operator_by_business_name(administrator_client, operator):
     assert operator.email in administrator_client.get("/admin/accounts/user/", {"q": "karoo"}).text
+
+
+def test_changing_email_deletes_sign_in_records_of_old_address(administrator_client, operator):
+    AccessLog.objects.create(username=operator.email)
+
+    body = {"email": "new-address@example.test", "is_active": "on"}
+    administrator_client.post(f"/admin/accounts/user/{operator.id}/change/", body)
+
+    assert not AccessLog.objects.filter(username=operator.email).exists()
