@@ -58,18 +58,16 @@ def get_or_create_pending_payment(application_id: UUID, *, return_url: str) -> P
     if expires_at <= timezone.now():
         raise ConflictError(RENEWAL_LAPSED_MESSAGE, code="renewal_lapsed")
 
-    payment, _ = Payment.objects.update_or_create(
-        application=application,
-        status=PaymentStatus.PENDING,
-        defaults={"return_url": return_url},
-        create_defaults={
-            "return_url": return_url,
-            "amount_cents": cast(int, application.fee_cents),
-            "currency": application.currency,
-            "expires_at": expires_at,
-        },
+    # The application's lock makes update_or_create's own lock and savepoints unnecessary.
+    pending_payments = application.payments.filter(status=PaymentStatus.PENDING)
+    if pending_payments.update(return_url=return_url):
+        return pending_payments.get()
+    return application.payments.create(
+        return_url=return_url,
+        amount_cents=cast(int, application.fee_cents),
+        currency=application.currency,
+        expires_at=expires_at,
     )
-    return payment
 
 
 def calculate_payment_expiry(application: Application) -> datetime:
