@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', '**/__tests__/**', 'frontend/testing/**', 'frontend/jest*.js'];
+const TEST_FILES = ['**/*.test.js', 'frontend/tests/**', 'frontend/jest*.js'];
 
 // A layer imports only the layers after it.
 const FRONTEND_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'services', 'utils'];

@@ -25,8 +25,8 @@ function createPhoneProject(platform) {
     ],
     // The Node build of axios reaches dev/fakeApi over real sockets.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
-    setupFiles: [...preset.setupFiles, require.resolve('./testing/jest.mocks')],
-    setupFilesAfterEnv: [require.resolve('./testing/jest.setup')],
+    setupFiles: [...preset.setupFiles, require.resolve('./tests/support/jest.mocks')],
+    setupFilesAfterEnv: [require.resolve('./tests/support/jest.setup')],
   };
 }
 

@@ -58,7 +58,7 @@ function checkBundles() {
     console.log(`${platform}: bytecode ${formatMegabytes(bytecodeBytes)}, assets ${formatMegabytes(assetBytes)}`);
 
     const devSources = listBundledSources(path.join(exportDirectory, bundle)).filter((source) =>
-      /^\/?(dev|frontend\/testing)\//.test(source),
+      /^\/?(dev|frontend\/tests)\//.test(source),
     );
     return [
       platform === 'android' &&

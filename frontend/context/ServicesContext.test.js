@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 
-import { setAppState } from '../testing/phoneState';
-import { createRunningPhone } from '../testing/testPhone';
+import { setAppState } from '../tests/support/phoneState';
+import { createRunningPhone } from '../tests/support/testPhone';
 import { ServicesProvider } from './ServicesContext';
 
 test('polling and retries resume when Android recreates the activity in a running process', async () => {

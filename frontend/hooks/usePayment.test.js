@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { buildApplication } from '../../dev/fakeApi/records';
 import { ServicesProvider } from '../context/ServicesContext';
-import { createRunningPhone } from '../testing/testPhone';
+import { createRunningPhone } from '../tests/support/testPhone';
 import { usePaymentFlow } from './usePayment';
 
 test('a double tap on Pay sends one request', async () => {

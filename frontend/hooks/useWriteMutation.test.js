@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { buildVehicleDetails } from '../../dev/fakeApi/records';
 import { ServicesProvider } from '../context/ServicesContext';
-import { createRunningPhone } from '../testing/testPhone';
+import { createRunningPhone } from '../tests/support/testPhone';
 import { useSaveVehicleMutation } from './useVehicles';
 
 let phone;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildApplicant,
@@ -6,10 +6,13 @@ import {
   buildNotification,
   buildOperator,
   buildReviewer,
+  findHeading,
+  openAlert,
   pressButton,
   renderApp,
-} from '../testing';
-import { findHeading, openAlert, renderOpenApplication, typeText } from '../testing/screenActions';
+  renderOpenApplication,
+  typeText,
+} from '../tests/support';
 
 const TAB_LABEL_PATTERN = /^(Home|Vehicles|Queue|Notifications|Account)$/;
 
@@ -53,6 +56,15 @@ describe('an alert for another application', () => {
     await pressButton('Back');
 
     expect(await screen.findByLabelText('Message the operator')).toHaveDisplayValue('Please send');
+  });
+
+  test('is closed by an alert for the first, because a native stack cannot reorder its screens', async () => {
+    const app = await renderReview();
+    await openOtherApplication(app);
+
+    await openAlert(app, { targetType: 'application', targetId: app.api.records.applications[0].id });
+
+    await waitFor(() => expect(screen.queryByText('Kabelo Molefe', { includeHiddenElements: true })).toBeNull());
   });
 
   test('is not covered by a sheet that was open on the first', async () => {

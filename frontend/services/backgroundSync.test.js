@@ -4,7 +4,7 @@ import {
   findPermitCard,
   renderSynchronizedApp,
   restartInAirplaneMode,
-} from '../testing';
+} from '../tests/support';
 import { runBackgroundSync } from './backgroundSync';
 
 async function runTaskInNewProcess(app) {

@@ -1,6 +1,6 @@
 import { buildDraft } from '../../dev/fakeApi/records';
-import { buildPickedFile } from '../testing/fakeServices';
-import { createRunningPhone } from '../testing/testPhone';
+import { buildPickedFile } from '../tests/support/fakeServices';
+import { createRunningPhone } from '../tests/support/testPhone';
 import { MAX_FILE_BYTE_COUNT } from './uploadManager';
 
 let draft;

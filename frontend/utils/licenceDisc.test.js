@@ -1,4 +1,4 @@
-import { buildLicenceDiscPayload } from '../testing/licenceDiscs';
+import { buildLicenceDiscPayload } from '../tests/support/licenceDiscs';
 import { parseLicenceDisc } from './licenceDisc';
 
 test('reads the plate, not the register number, with the VIN and the make', () => {

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildReviewer, pressButton, renderApp } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { pressSheetButton } from '../../testing/screenActions';
+import { buildReviewer, pressButton, pressSheetButton, renderApp, testQueryStates } from '../../tests/support';
 
 const renderColdStart = ({ configure }) => renderApp({ records: { user: buildReviewer() }, configure });
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPermit, findPermitCard, getRelativeDate, pressButton, renderSynchronizedApp } from '../../testing';
-import { typeText } from '../../testing/screenActions';
+import {
+  buildPermit,
+  findPermitCard,
+  getRelativeDate,
+  pressButton,
+  renderSynchronizedApp,
+  typeText,
+} from '../../tests/support';
 
 async function renderSavedPermits(permits) {
   const app = await renderSynchronizedApp({ permits });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOperator, buildReviewer, pressButton, renderApp } from '../../testing';
-import { findHeading, getButton } from '../../testing/screenActions';
+import { buildOperator, buildReviewer, findHeading, getButton, pressButton, renderApp } from '../../tests/support';
 
 test.each([
   ['a new operator', 'Tell us who you are', buildOperator({ profile: null })],

@@ -7,18 +7,17 @@ import {
   buildMessage,
   buildPayment,
   buildPermit,
-  pressButton,
-  renderSynchronizedApp,
-} from '../../testing';
-import { SERVER_ERROR, testQueryStates } from '../../testing/queryStates';
-import {
   findHeading,
   getButton,
   openAlert,
+  pressButton,
   pressSheetButton,
   renderOpenApplication,
+  renderSynchronizedApp,
+  SERVER_ERROR,
+  testQueryStates,
   typeText,
-} from '../../testing/screenActions';
+} from '../../tests/support';
 
 const MESSAGE_FIELD_LABEL = 'Message the agency';
 

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildApplication, buildDraft, buildPermit, pressButton, renderApp } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading } from '../../testing/screenActions';
+import {
+  buildApplication,
+  buildDraft,
+  buildPermit,
+  findHeading,
+  pressButton,
+  renderApp,
+  testQueryStates,
+} from '../../tests/support';
 
 /** Opens the list from the shortcut that Home shows to a fleet. */
 async function renderApplicationList({ applications = [], configure } = {}) {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildApplication, buildVehicle, pressButton } from '../../testing';
-import { findHeading, renderOpenApplication, typeText } from '../../testing/screenActions';
+import {
+  buildApplication,
+  buildVehicle,
+  findHeading,
+  pressButton,
+  renderOpenApplication,
+  typeText,
+} from '../../tests/support';
 
 async function renderCorrections(overrides) {
   const vehicle = buildVehicle();

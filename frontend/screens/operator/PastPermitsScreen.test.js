@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPermit, findPermitCard, getRelativeDate, openPermit, pressButton, renderApp } from '../../testing';
-import { findHeading } from '../../testing/screenActions';
+import {
+  buildPermit,
+  findHeading,
+  findPermitCard,
+  getRelativeDate,
+  openPermit,
+  pressButton,
+  renderApp,
+} from '../../tests/support';
 
 const expiredPermit = buildPermit({ number: 'CB-G-2025-000001', status: 'expired', validTo: getRelativeDate(-10) });
 const revokedPermit = buildPermit({ number: 'CB-G-2026-000002', status: 'revoked', revokedAt: '2026-11-05T08:00:00Z' });

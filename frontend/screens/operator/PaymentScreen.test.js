@@ -1,8 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildApplication, pressButton, renderApp } from '../../testing';
-import { SERVER_ERROR, testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton, renderOpenApplication } from '../../testing/screenActions';
+import {
+  buildApplication,
+  findHeading,
+  getButton,
+  pressButton,
+  renderApp,
+  renderOpenApplication,
+  SERVER_ERROR,
+  testQueryStates,
+} from '../../tests/support';
 
 const buildUnpaidApplication = () => buildApplication({ status: 'awaiting_payment', payments: [] });
 

@@ -5,14 +5,17 @@ import {
   buildApplication,
   buildNotification,
   buildPermit,
+  findHeading,
+  getButton,
   getRelativeDate,
+  openAlert,
   openPermit,
   pressButton,
   renderApp,
+  selectOption,
   setClock,
-} from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton, openAlert, selectOption } from '../../testing/screenActions';
+  testQueryStates,
+} from '../../tests/support';
 
 jest.mock('react-native-qrcode-svg', () => ({ __esModule: true, default: jest.fn(() => null) }));
 

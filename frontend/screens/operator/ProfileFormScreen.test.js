@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOperator, openTab, pressButton, renderApp } from '../../testing';
-import { fillFields, findHeading, getButton, selectOption, typeText } from '../../testing/screenActions';
+import {
+  buildOperator,
+  fillFields,
+  findHeading,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+  typeText,
+} from '../../tests/support';
 
 const REQUIRED_INPUT = {
   'Legal name': 'Kabelo Molefe',

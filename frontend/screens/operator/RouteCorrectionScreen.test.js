@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildApplication, pressButton } from '../../testing';
-import { findHeading, getButton, renderOpenApplication, selectOption } from '../../testing/screenActions';
+import {
+  buildApplication,
+  findHeading,
+  getButton,
+  pressButton,
+  renderOpenApplication,
+  selectOption,
+} from '../../tests/support';
 
 async function renderChangedRoute() {
   const app = await renderOpenApplication(buildApplication({ status: 'info_requested', infoRequest: 'Wrong post.' }));

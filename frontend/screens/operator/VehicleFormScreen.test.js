@@ -1,17 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildVehicle, openTab, pressButton, renderApp } from '../../testing';
-import { buildLicenceDiscPayload } from '../../testing/licenceDiscs';
-import { SERVER_ERROR } from '../../testing/queryStates';
 import {
+  buildVehicle,
   createAndroidBackButton,
   fillFields,
   findHeading,
   getButton,
+  openTab,
+  pressButton,
   pressSheetButton,
+  renderApp,
   selectOption,
+  SERVER_ERROR,
   typeText,
-} from '../../testing/screenActions';
+} from '../../tests/support';
+import { buildLicenceDiscPayload } from '../../tests/support/licenceDiscs';
 
 const VALID_INPUT = {
   Registration: 'CA 123-456',

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildVehicle, openTab, pressButton, renderApp } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton, typeText } from '../../testing/screenActions';
+import {
+  buildVehicle,
+  findHeading,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+  testQueryStates,
+  typeText,
+} from '../../tests/support';
 
 const truck = buildVehicle({ activePermitCount: 2 });
 const minibus = buildVehicle({ registration: 'CA 123-456', vin: 'JTFSS22P900012345', type: 'minibus', seats: 14 });

@@ -1,8 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildApplication, buildReviewer, getRelativeDate, pressButton, renderApp } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading, selectOption, typeText } from '../../testing/screenActions';
+import {
+  buildApplication,
+  buildReviewer,
+  findHeading,
+  getRelativeDate,
+  pressButton,
+  renderApp,
+  selectOption,
+  testQueryStates,
+  typeText,
+} from '../../tests/support';
 import { DAY_MS } from '../../utils/dates';
 
 const SEARCH_FIELD_LABEL = 'Business, plate or permit';

@@ -1,8 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildApplicant, buildApplication, buildDocument, buildReviewer, pressButton } from '../../testing';
-import { SERVER_ERROR, testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton, pressSheetButton, renderOpenApplication, typeText } from '../../testing/screenActions';
+import {
+  buildApplicant,
+  buildApplication,
+  buildDocument,
+  buildReviewer,
+  findHeading,
+  getButton,
+  pressButton,
+  pressSheetButton,
+  renderOpenApplication,
+  SERVER_ERROR,
+  testQueryStates,
+  typeText,
+} from '../../tests/support';
 
 const REJECT_SHEET_TITLE = 'Reject this application';
 

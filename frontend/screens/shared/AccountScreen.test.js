@@ -7,12 +7,13 @@ import {
   buildPermit,
   buildProfile,
   buildReviewer,
+  getButton,
   openTab,
   pressButton,
+  pressSheetButton,
   renderApp,
-} from '../../testing';
-import { SERVER_ERROR } from '../../testing/queryStates';
-import { getButton, pressSheetButton } from '../../testing/screenActions';
+  SERVER_ERROR,
+} from '../../tests/support';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 

@@ -1,9 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { buildApplication, buildDocument, pressButton } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton, renderOpenApplication } from '../../testing/screenActions';
+import {
+  buildApplication,
+  buildDocument,
+  findHeading,
+  getButton,
+  pressButton,
+  renderOpenApplication,
+  testQueryStates,
+} from '../../tests/support';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
@@ -35,6 +41,12 @@ test('a photo loads from its signed link', async () => {
   const image = await screen.findByLabelText('Insurance');
 
   expect(image.props.source).toMatchObject([{ uri: `${api.serverUrl}/files/${photo.id}` }]);
+});
+
+test('a photo is cached in memory only', async () => {
+  await renderViewer(photo);
+
+  expect(await screen.findByLabelText('Insurance')).toHaveProp('cachePolicy', 'memory');
 });
 
 test('a photo whose link has expired gets a new one without asking', async () => {

@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildNotification, buildPermit, openTab, pressButton, renderApp, setClock } from '../../testing';
-import { testQueryStates } from '../../testing/queryStates';
-import { findHeading, getButton } from '../../testing/screenActions';
+import {
+  buildNotification,
+  buildPermit,
+  findHeading,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+  setClock,
+  testQueryStates,
+} from '../../tests/support';
 
 async function renderInbox({ configure, ...records } = {}) {
   const app = await renderApp({ records, configure });
@@ -63,4 +71,14 @@ test('"Mark all as read" is disabled offline', async () => {
   await app.setAirplaneMode(true);
 
   expect(getButton('Mark all as read')).toBeDisabled();
+});
+
+test('does not say that alerts are off while the permission is being read', async () => {
+  await renderInbox({
+    configure: ({ localAlerts }) => localAlerts.getPermissionStatus.mockReturnValue(new Promise(() => {})),
+  });
+
+  await findHeading('Nothing yet');
+
+  expect(screen.queryByText(/Alerts are off/)).toBeNull();
 });

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildReviewer, openTab, pressButton, renderApp } from '../../testing';
-import { SERVER_ERROR, testQueryStates } from '../../testing/queryStates';
+import { buildReviewer, openTab, pressButton, renderApp, SERVER_ERROR, testQueryStates } from '../../tests/support';
 
 async function renderSettings({ configure, ...records } = {}) {
   const app = await renderApp({ records, configure });

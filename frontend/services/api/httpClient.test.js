@@ -1,5 +1,5 @@
 import { startFakeApi } from '../../../dev/fakeApi/server';
-import { setClock } from '../../testing/actions';
+import { setClock } from '../../tests/support/phoneState';
 import { ApiError } from './ApiError';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import { fetchPermitPdf } from './permits';

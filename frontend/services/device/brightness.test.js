@@ -1,7 +1,7 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { Platform } from 'react-native';
 
-import { addCleanupTask } from '../../testing/cleanupTasks';
+import { addCleanupTask } from '../../tests/support/cleanupTasks';
 import { brightness } from './brightness';
 
 jest.mock('expo-brightness');

@@ -1,4 +1,4 @@
-import { createFakeSecureStorage, createFakeServices } from '../../testing/fakeServices';
+import { createFakeSecureStorage, createFakeServices } from '../../tests/support/fakeServices';
 import { createSocketPushService } from './socketPushService';
 
 let sockets;

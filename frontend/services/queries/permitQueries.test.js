@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildNotification, buildPermit } from '../../../dev/fakeApi/records';
-import { createRunningPhone } from '../../testing/testPhone';
+import { createRunningPhone } from '../../tests/support/testPhone';
 import { receiveNotifications } from '../push/alerts';
 import { refetchQuery } from './cacheUpdates';
 import { getCurrentPermitsOptions, getPermitOptions } from './permitQueries';

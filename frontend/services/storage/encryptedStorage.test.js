@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createFakeSecureStorage, createFakeServices } from '../../testing/fakeServices';
+import { createFakeSecureStorage, createFakeServices } from '../../tests/support/fakeServices';
 import { createEncryptedStorage } from './encryptedStorage';
 
 const ROW_PREFIX = 'tsela.cache.v1/';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buildApplication, buildPermit } from '../../../dev/fakeApi/records';
-import { createRunningPhone } from '../../testing/testPhone';
+import { createRunningPhone } from '../../tests/support/testPhone';
 import { updatePermitList } from '../queries/permitQueries';
 import { queryKeys } from '../queries/queryKeys';
 import { MAX_STORED_DETAIL_COUNT } from './queryRows';

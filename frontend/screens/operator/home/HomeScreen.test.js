@@ -4,13 +4,16 @@ import {
   buildApplication,
   buildDraft,
   buildPermit,
+  createAndroidBackButton,
+  findHeading,
   findPermitCard,
+  getButton,
   getRelativeDate,
   pressButton,
   renderApp,
-} from '../../../testing';
-import { testQueryStates } from '../../../testing/queryStates';
-import { createAndroidBackButton, findHeading, getButton, typeText } from '../../../testing/screenActions';
+  testQueryStates,
+  typeText,
+} from '../../../tests/support';
 
 async function renderHome({ configure, ...records } = {}) {
   const app = await renderApp({ records, configure });

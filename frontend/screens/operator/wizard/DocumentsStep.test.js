@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDocument, buildDraft, buildPickedFile, pressButton } from '../../../testing';
-import { findHeading, getButton, renderOpenApplication } from '../../../testing/screenActions';
+import {
+  buildDocument,
+  buildDraft,
+  buildPickedFile,
+  findHeading,
+  getButton,
+  pressButton,
+  renderOpenApplication,
+} from '../../../tests/support';
 
 async function renderDocumentsStep(draftFields) {
   const requiredDocumentKinds = ['id_copy', 'insurance'];
@@ -63,6 +70,26 @@ test('Continue waits for a running upload', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByText('Wait for the uploads to finish.')).toBeOnTheScreen();
+});
+
+test('a running upload can be cancelled', async () => {
+  const { services } = await renderDocumentsStep();
+  services.uploader.uploadFile.mockReturnValue(new Promise(() => {}));
+  await pressButton('File: Insurance');
+
+  await pressButton('Cancel upload');
+
+  expect(screen.queryByText(/^Uploading/)).toBeNull();
+});
+
+test('a failed upload is attached with Retry', async () => {
+  const { services } = await renderDocumentsStep();
+  services.uploader.uploadFile.mockRejectedValueOnce(new Error('Network Error'));
+  await pressButton('File: Insurance');
+
+  await pressButton('Retry upload');
+
+  expect(await screen.findByText('1 file')).toBeOnTheScreen();
 });
 
 test('removing the only file makes its kind required again', async () => {

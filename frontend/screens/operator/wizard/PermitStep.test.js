@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDraft, pressButton, renderApp } from '../../../testing';
-import { testQueryStates } from '../../../testing/queryStates';
-import { findHeading, getButton, renderOpenApplication, selectOption } from '../../../testing/screenActions';
+import {
+  buildDraft,
+  findHeading,
+  getButton,
+  pressButton,
+  renderApp,
+  renderOpenApplication,
+  selectOption,
+  testQueryStates,
+} from '../../../tests/support';
 
 async function renderPermitStep(options) {
   const app = await renderApp(options);

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDraft, pressButton } from '../../../testing';
-import { findHeading, getButton, renderOpenApplication, selectOption } from '../../../testing/screenActions';
+import {
+  buildDraft,
+  findHeading,
+  getButton,
+  pressButton,
+  renderOpenApplication,
+  selectOption,
+} from '../../../tests/support';
 
 async function renderReviewStep(draftFields) {
   const app = await renderOpenApplication(buildDraft(draftFields));

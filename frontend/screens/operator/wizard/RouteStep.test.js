@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDraft, getRelativeDate, pressButton } from '../../../testing';
-import { findHeading, getButton, renderOpenApplication, selectOption } from '../../../testing/screenActions';
+import {
+  buildDraft,
+  findHeading,
+  getButton,
+  getRelativeDate,
+  pressButton,
+  renderOpenApplication,
+  selectOption,
+} from '../../../tests/support';
 
 const EMPTY_ROUTE = { entryPost: null, exitPost: null, startDate: null };
 

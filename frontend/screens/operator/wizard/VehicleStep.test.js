@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDraft, buildVehicle, pressButton } from '../../../testing';
-import { testQueryStates } from '../../../testing/queryStates';
-import { fillFields, findHeading, renderOpenApplication, selectOption, typeText } from '../../../testing/screenActions';
+import {
+  buildDraft,
+  buildVehicle,
+  fillFields,
+  findHeading,
+  pressButton,
+  renderOpenApplication,
+  selectOption,
+  testQueryStates,
+  typeText,
+} from '../../../tests/support';
 
 const truck = buildVehicle();
 

@@ -1,14 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '../../../services/queries/queryKeys';
-import { buildApplication, buildDraft, buildVehicle, pressButton, renderApp } from '../../../testing';
-import { testQueryStates } from '../../../testing/queryStates';
 import {
+  buildApplication,
+  buildDraft,
+  buildVehicle,
   createAndroidBackButton,
   findHeading,
+  pressButton,
+  renderApp,
   renderOpenApplication,
   selectOption,
-} from '../../../testing/screenActions';
+  testQueryStates,
+} from '../../../tests/support';
 
 testQueryStates({
   routeName: 'GET /applications/:id',

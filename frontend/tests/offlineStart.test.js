@@ -14,7 +14,7 @@ import {
   setAppState,
   setClock,
   waitForOfflineCopy,
-} from '../testing';
+} from './support';
 import { DAY_MS } from '../utils/dates';
 
 test('in airplane mode, a cold start shows the permit, its QR code and when it was last updated', async () => {

@@ -12,3 +12,10 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 
 // React Native provides this global, and Node 20 does not.
 global.WebSocket = require('ws');
+
+// The auto-hide timer starts when the entrance animation ends. After an unmount, it would fire in the next test file.
+jest.mock('react-native-flash-message', () => {
+  const library = jest.requireActual('react-native-flash-message');
+  const FlashMessage = library.default;
+  return { ...library, __esModule: true, default: (props) => <FlashMessage {...props} autoHide={false} /> };
+});

@@ -2,8 +2,8 @@ import { runInThisContext } from 'node:vm';
 
 import { screen } from '@testing-library/react-native';
 
-import { buildPermit, openPermit, renderSynchronizedApp, setClock } from '../testing';
-import { addCleanupTask } from '../testing/cleanupTasks';
+import { buildPermit, openPermit, renderSynchronizedApp, setClock } from './support';
+import { addCleanupTask } from './support/cleanupTasks';
 
 function setTimeZone(timeZone) {
   // Jest gives a test a copy of process.env, and only the real one changes the zone.

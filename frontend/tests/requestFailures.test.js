@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNotification, openTab, pressButton, renderSynchronizedApp } from '../testing';
+import { buildNotification, openTab, pressButton, renderSynchronizedApp } from './support';
 
 test('a request that times out says so, and Retry loads the screen', async () => {
   const app = await renderSynchronizedApp({ notifications: [buildNotification()] });

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildApplication, buildDraft, buildPayment, buildReturnLink, pressButton, renderApp } from '../testing';
+import { buildApplication, buildDraft, buildPayment, buildReturnLink, pressButton, renderApp } from './support';
 
 const findHome = () => screen.findByRole('button', { name: 'New application' });
 

@@ -10,7 +10,7 @@ import { AppRegistry, Linking } from 'react-native';
 import { WebSocketServer } from 'ws';
 
 import { startFakeApi } from '../../dev/fakeApi/server';
-import { buildNotification, buildPermit, buildReturnLink, findPermitCard, pressButton } from '../testing';
+import { buildNotification, buildPermit, buildReturnLink, findPermitCard, pressButton } from './support';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -1,5 +1,5 @@
-import { startFakeApi } from '../../dev/fakeApi/server';
-import { getAppRuntime } from '../services/appRuntime';
+import { startFakeApi } from '../../../dev/fakeApi/server';
+import { getAppRuntime } from '../../services/appRuntime';
 import { addCleanupTask } from './cleanupTasks';
 import { createFakeSecureStorage, createFakeServices } from './fakeServices';
 import { setNetworkConnected } from './phoneState';

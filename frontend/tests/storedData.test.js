@@ -17,7 +17,7 @@ import {
   renderSynchronizedApp,
   restartInAirplaneMode,
   waitForOfflineCopy,
-} from '../testing';
+} from './support';
 
 async function listStorageKeys() {
   return (await readStoredRows()).map(([storageKey]) => storageKey);

@@ -1,7 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 
-import App from '../App';
-import { waitForOfflineCopy } from './actions';
+import App from '../../App';
+import { waitForOfflineCopy } from './offlineCopy';
+import { pressButton } from './screenActions';
 import { createTestPhone } from './testPhone';
 
 /**
@@ -48,4 +49,11 @@ export async function restartInAirplaneMode(app) {
   app.closeApp();
   await app.setAirplaneMode(true);
   await app.restartApp();
+}
+
+/** Mounts the app with `application` as the account's only one, and opens it from Home or from the queue. */
+export async function renderOpenApplication(application, { records, configure } = {}) {
+  const app = await renderApp({ records: { ...records, applications: [application] }, configure });
+  await pressButton(app.api.records.user.role === 'reviewer' ? application.businessName : application.countryName);
+  return app;
 }

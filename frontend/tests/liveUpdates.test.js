@@ -13,7 +13,7 @@ import {
   renderApp,
   renderSynchronizedApp,
   waitForOfflineCopy,
-} from '../testing';
+} from './support';
 
 function deliverNotification(app, notification) {
   app.api.records.notifications.unshift(notification);

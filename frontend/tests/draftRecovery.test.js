@@ -8,16 +8,13 @@ import {
   pressButton,
   renderSynchronizedApp,
   restartInAirplaneMode,
-} from '../testing';
-
-async function chooseOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
+  selectOption,
+} from './support';
 
 test('a choice at step 1 survives a kill before any draft exists', async () => {
   const app = await renderSynchronizedApp();
   await pressButton('New application');
-  await chooseOption(/Mozambique/);
+  await selectOption(/Mozambique/);
 
   await app.restartApp();
   await pressButton('New application');
@@ -30,7 +27,7 @@ test('an unsaved vehicle at step 2 survives a kill', async () => {
   const draft = buildDraft({ draftStep: 2, vehicleId: null, vehicle: null, documents: [] });
   const app = await renderSynchronizedApp({ vehicles, applications: [draft] });
   await pressButton(/Draft/);
-  await chooseOption(/CA 555 123/);
+  await selectOption(/CA 555 123/);
 
   await app.restartApp();
   await pressButton(/Draft/);

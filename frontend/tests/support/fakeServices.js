@@ -2,8 +2,8 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { View } from 'react-native';
 
-import { createScriptedPushService } from '../../dev/app/standIns/scriptedPushService';
-import { createMailbox } from '../services/mailbox';
+import { createScriptedPushService } from '../../../dev/app/standIns/scriptedPushService';
+import { createMailbox } from '../../services/mailbox';
 
 export function buildPickedFile(overrides) {
   const name = `${randomUUID()}.jpg`;

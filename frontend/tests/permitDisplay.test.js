@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import {
   buildPermit,
+  getRelativeDate,
   openPermit,
   pressButton,
   renderSynchronizedApp,
@@ -10,8 +11,8 @@ import {
   setAppState,
   setClock,
   waitForOfflineCopy,
-} from '../testing';
-import { HOUR_MS } from '../utils/dates';
+} from './support';
+import { DAY_MS, HOUR_MS } from '../utils/dates';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
@@ -74,11 +75,11 @@ test("the status changes at the agency's midnight while the screen is open", asy
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
-test('a permit stays valid when the phone restarts offline with its clock reset', async () => {
-  const permit = buildPermit();
+test('a permit stays valid when the phone restarts offline with its clock before the start date', async () => {
+  const permit = buildPermit({ validFrom: getRelativeDate(-1) });
   const app = await renderSynchronizedApp({ permits: [permit] });
 
-  setClock('2020-01-01T00:00:00Z');
+  setClock(Date.now() - 10 * DAY_MS);
   await restartInAirplaneMode(app);
   await openPermit(permit);
 

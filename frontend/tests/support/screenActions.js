@@ -1,8 +1,27 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { buildNotification } from '../../../dev/fakeApi/records';
 import { addCleanupTask } from './cleanupTasks';
-import { buildNotification, pressButton, renderApp } from './index';
+
+/** Waits for an enabled button with this accessible name, and presses it. */
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export function findPermitCard(permit) {
+  return screen.findByRole('button', { name: new RegExp(permit.number) });
+}
+
+/** Opens Permit display from a list. */
+export async function openPermit(permit) {
+  fireEvent.press(await findPermitCard(permit));
+  await screen.findByLabelText('QR code for the public check');
+}
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
 
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
@@ -47,11 +66,4 @@ export function createAndroidBackButton() {
 
   // As on Android, the newest listener runs first, and one that returns true consumes the press.
   return () => act(async () => [...listeners].reverse().some((listener) => listener()));
-}
-
-/** Mounts the app with `application` as the account's only one, and opens it from Home or from the queue. */
-export async function renderOpenApplication(application, { records, configure } = {}) {
-  const app = await renderApp({ records: { ...records, applications: [application] }, configure });
-  await pressButton(app.api.records.user.role === 'reviewer' ? application.businessName : application.countryName);
-  return app;
 }

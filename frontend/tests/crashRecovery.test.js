@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDraft, pressButton, renderSynchronizedApp } from '../testing';
+import { buildDraft, pressButton, renderSynchronizedApp } from './support';
 
 async function crashWhileRendering() {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -3,6 +3,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { addCleanupTask } from './cleanupTasks';
+
 const networkListeners = new Set();
 const appStateListeners = new Set();
 let networkState;
@@ -35,4 +37,12 @@ export async function setNetworkConnected(isConnected) {
 export async function setAppState(appState) {
   AppState.currentState = appState;
   await act(async () => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+/** Moves the clock to `instant` and lets it run on. Timers stay real, so requests still complete. */
+export function setClock(instant) {
+  const readRealClock = () => new Date().getTime();
+  const offsetMs = new Date(instant).getTime() - readRealClock();
+  const spy = jest.spyOn(Date, 'now').mockImplementation(() => Math.round(readRealClock() + offsetMs));
+  addCleanupTask(() => spy.mockRestore());
 }
