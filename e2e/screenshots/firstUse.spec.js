@@ -1,6 +1,7 @@
+const { chooseFile, openTab } = require('../flows');
 const { openBrowserSession, openSignedInApp, payAtGateway, test } = require('../support');
 const { capturePage, captureScreen } = require('./capture');
-const { chooseFile, fillFields, getControl, openTab, pressControl } = require('./steps');
+const { fillFields, getControl, pressControl } = require('./steps');
 
 test('sign-in', async ({ page, context }) => {
   await page.goto('/');
@@ -98,14 +99,14 @@ test('wizard step 4', async ({ page, secondPage, scenario }) => {
 
   await pressControl(page, 'Camera: Vehicle registration');
   await captureScreen(page, 'camera-tips', 'Find good light');
-  await chooseFile(page, 'Open camera', photo);
+  await chooseFile(page, getControl(page, 'Open camera'), photo);
   await captureScreen(page, 'camera-preview', 'Can you read every line?');
   await pressControl(page, 'Use this photo');
   await pressControl(page, /1 file/);
-  await chooseFile(page, 'File: ID copy', { ...photo, buffer: Buffer.from('not an image') });
+  await chooseFile(page, getControl(page, 'File: ID copy'), { ...photo, buffer: Buffer.from('not an image') });
   await page.getByRole('alert').filter({ hasText: /JPEG/ }).waitFor();
   await page.route('**/api/documents/*/confirm', () => {});
-  await chooseFile(page, 'Gallery: Roadworthy certificate', photo);
+  await chooseFile(page, getControl(page, 'Gallery: Roadworthy certificate'), photo);
   await captureScreen(page, 'wizard-4-uploads', 'Uploading');
 });
 

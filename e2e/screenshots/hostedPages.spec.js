@@ -8,6 +8,7 @@ const MAX_ATTEMPT_COUNT = 20;
 
 test('sign-up', async ({ page, secondPage, scenario }) => {
   const emailAddress = `driver-${randomUUID().slice(0, 8)}@example.test`;
+  const password = randomUUID();
   const popup = await openSignInPage(page);
   await popup.getByLabel('Email').waitFor();
   await capturePage(popup, 'page-sign-in');
@@ -19,7 +20,7 @@ test('sign-up', async ({ page, secondPage, scenario }) => {
   await capturePage(popup, 'page-sign-up');
   await submitForm(popup, { Email: emailAddress, Password: '1234' }, 'Create account');
   await capturePage(popup, 'page-sign-up-refused');
-  await submitForm(popup, { Password: randomUUID() }, 'Create account');
+  await submitForm(popup, { Password: password }, 'Create account');
   await capturePage(popup, 'page-verification-sent');
 
   const email = await waitForEmail(scenario, emailAddress, /Confirm your email/);
@@ -27,6 +28,8 @@ test('sign-up', async ({ page, secondPage, scenario }) => {
   await secondPage.goto(`${email.links[0]}0`);
   await capturePage(secondPage, 'page-verification-expired');
   await secondPage.goto(email.links[0]);
+  await capturePage(secondPage, 'page-verification-password');
+  await submitForm(secondPage, { Password: password }, 'Confirm my email');
   await capturePage(secondPage, 'page-email-verified');
 });
 

@@ -1,6 +1,7 @@
+const { openTab } = require('../flows');
 const { openSignedInApp, test } = require('../support');
 const { captureScreen } = require('./capture');
-const { openTab, pressControl, signInAs } = require('./steps');
+const { pressControl, signInAs } = require('./steps');
 
 const LONG_PROFILE = {
   businessName: 'Greater Limpopo and Mpumalanga Cross-Border Refrigerated Produce Carriers Co-operative Limited',

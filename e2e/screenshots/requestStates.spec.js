@@ -1,6 +1,7 @@
+const { openTab } = require('../flows');
 const { openSignedInApp, test } = require('../support');
 const { captureScreen } = require('./capture');
-const { openTab, pressControl } = require('./steps');
+const { pressControl } = require('./steps');
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 const APPLICATION_URL = /\/api\/applications\/[0-9a-f-]{36}$/;

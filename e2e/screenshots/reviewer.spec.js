@@ -1,6 +1,7 @@
+const { openTab } = require('../flows');
 const { openSignedInApp, test } = require('../support');
 const { captureScreen } = require('./capture');
-const { openTab, pressControl, signInAs } = require('./steps');
+const { pressControl, signInAs } = require('./steps');
 
 test('queue and review', async ({ page }) => {
   await signInAs(page, 'reviewer');
