@@ -1,4 +1,12 @@
-const { confirmAction, getButton, getHeading, getPermitCard, getQrCode, getText, openTab } = require('./flows');
+const {
+  pressAndConfirmInSheet,
+  getButton,
+  getHeading,
+  getPermitCard,
+  getQrCode,
+  getText,
+  openTab,
+} = require('./flows');
 const {
   SERVER_URL,
   expect,
@@ -14,7 +22,7 @@ test('a deletion request stays confirmed, on another phone too', async ({ page, 
   await openSignedInApp(page, operator);
   await openTab(page, 'Account');
 
-  await confirmAction(page, 'Request data deletion', 'Request deletion');
+  await pressAndConfirmInSheet(page, 'Request data deletion', 'Request deletion');
   await expect(getText(page, 'Request received')).toBeVisible();
 
   await openSignedInApp(secondPage, operator);
@@ -31,7 +39,7 @@ test('a second account on the same phone sees nothing of the first', async ({ pa
   await expect(getPermitCard(page, permit)).toBeVisible();
   await openTab(page, 'Account');
 
-  await confirmAction(page, 'Sign out');
+  await pressAndConfirmInSheet(page, 'Sign out');
   await submitSignInForm(await openBrowserSession(page, getButton(page, 'Sign in')), secondOperator);
 
   await expect(getHeading(page, 'No permits yet')).toBeVisible();

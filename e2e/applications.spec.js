@@ -1,7 +1,7 @@
 const {
   chooseBorderPost,
   chooseFile,
-  confirmAction,
+  pressAndConfirmInSheet,
   fetchFromApi,
   getApplicationRow,
   getButton,
@@ -21,7 +21,7 @@ async function openApplication(page, scenario, applicationOptions) {
 test('an unpaid application can be cancelled', async ({ page, scenario }) => {
   const { application } = await openApplication(page, scenario, { status: 'awaiting_payment' });
 
-  await confirmAction(page, 'Cancel application');
+  await pressAndConfirmInSheet(page, 'Cancel application');
   await getButton(page, 'Back').click();
 
   await expect(getApplicationRow(page, application)).toContainText('Cancelled');
@@ -31,7 +31,7 @@ test('an unpaid application can be cancelled', async ({ page, scenario }) => {
 test('a draft can be deleted', async ({ page, scenario }) => {
   const { operator, application } = await openApplication(page, scenario, { status: 'draft' });
 
-  await confirmAction(page, 'Close', 'Delete draft');
+  await pressAndConfirmInSheet(page, 'Close', 'Delete draft');
 
   await expect(getHeading(page, 'No permits yet')).toBeVisible();
   await expect(getApplicationRow(page, application)).toBeHidden();

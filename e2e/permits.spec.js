@@ -1,6 +1,14 @@
 const fs = require('node:fs/promises');
 
-const { addDays, confirmAction, formatDate, getButton, getHeading, getPermitCard, getText } = require('./flows');
+const {
+  addDays,
+  pressAndConfirmInSheet,
+  formatDate,
+  getButton,
+  getHeading,
+  getPermitCard,
+  getText,
+} = require('./flows');
 const { expect, openSignedInApp, test } = require('./support');
 
 const TIME_ZONES = ['Africa/Johannesburg', 'Africa/Luanda', 'America/Los_Angeles'];
@@ -16,7 +24,7 @@ async function openPermit(page, scenario) {
 test('surrendering a permit revokes it', async ({ page, secondPage: officialPage, scenario }) => {
   const permit = await openPermit(page, scenario);
 
-  await confirmAction(page, 'Sold this vehicle? Surrender the permit', 'Surrender permit');
+  await pressAndConfirmInSheet(page, 'Sold this vehicle? Surrender the permit', 'Surrender permit');
 
   await expect(getHeading(page, 'Revoked')).toBeVisible();
   await officialPage.goto(permit.publicCheckUrl);

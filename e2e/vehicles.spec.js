@@ -1,4 +1,4 @@
-const { confirmAction, fetchFromApi, getButton, getField, getHeading, getSheet, openTab } = require('./flows');
+const { pressAndConfirmInSheet, fetchFromApi, getButton, getField, getHeading, getSheet, openTab } = require('./flows');
 const { expect, openSignedInApp, test } = require('./support');
 
 // The third field is the payload's length, and the eighth is the register number, which is not the plate.
@@ -47,7 +47,7 @@ test('an unused vehicle can be deleted', async ({ page, scenario }) => {
   await openVehicles(page, operator);
   await page.getByRole('button', { name: vehicle.registration }).click();
 
-  await confirmAction(page, 'Delete vehicle');
+  await pressAndConfirmInSheet(page, 'Delete vehicle');
 
   await expect(getHeading(page, 'No vehicles yet')).toBeVisible();
 });

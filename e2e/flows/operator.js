@@ -10,7 +10,7 @@ async function openTab(page, name) {
 }
 
 /** Presses the button `name`, then the button `confirmName` in the sheet that it opens. */
-async function confirmAction(page, name, confirmName = name) {
+async function pressAndConfirmInSheet(page, name, confirmName = name) {
   await getButton(page, name).click();
   await getButton(getSheet(page), confirmName).click();
   await expect(getSheet(page)).toBeHidden();
@@ -77,7 +77,7 @@ async function scanQrCode(page) {
 module.exports = {
   chooseBorderPost,
   completeProfile,
-  confirmAction,
+  pressAndConfirmInSheet,
   continueToStep,
   fillTruckForm,
   openTab,
