@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,6 +53,8 @@ export default function PermitDisplayScreen({ navigation, route }) {
   const { isSignedIn } = useSession();
   const permitQuery = usePermitQuery(route.params.permitId);
   const [language, setLanguage] = useState('en');
+  // The permit paints first. The operator's actions below it follow in a later frame.
+  const hasPainted = useDeferredValue(true, false);
   const translateForOfficial = i18n.getFixedT(language);
   const permit = permitQuery.data;
 
@@ -72,7 +74,8 @@ export default function PermitDisplayScreen({ navigation, route }) {
 
   // A flat battery can reset the clock by years, and without signal it stays wrong. Today is never before the last fetch.
   const validity = getPermitValidity(permit, getLaterDate(today, getAgencyDate(permitQuery.dataUpdatedAt)));
-  const renewButton = isSignedIn && isPermitRenewable(permit, today) && <RenewButton permit={permit} />;
+  const hasActions = isSignedIn && hasPainted;
+  const renewButton = hasActions && isPermitRenewable(permit, today) && <RenewButton permit={permit} />;
   const { isFromReminder } = route.params;
 
   return (
@@ -96,7 +99,7 @@ export default function PermitDisplayScreen({ navigation, route }) {
           />
         )}
         {!isFromReminder && renewButton}
-        {isSignedIn && <PermitActions permit={permit} today={today} />}
+        {hasActions && <PermitActions permit={permit} today={today} />}
       </ScrollView>
       {isFromReminder && renewButton ? <View style={styles.footer}>{renewButton}</View> : null}
     </View>
