@@ -13,6 +13,7 @@ import { crypto } from './services/device/crypto';
 import { DatePicker } from './services/device/DatePicker';
 import { filePickers } from './services/device/filePickers';
 import { localAlerts, registerAlertHandlers } from './services/device/localAlerts';
+import { pdfViewer } from './services/device/pdfViewer';
 import { secureStorage } from './services/device/secureStorage';
 import { sharing } from './services/device/sharing';
 import { temporaryFiles } from './services/device/temporaryFiles';
@@ -33,6 +34,7 @@ const services = {
   DatePicker,
   filePickers,
   localAlerts,
+  pdfViewer,
   secureStorage,
   sharing,
   temporaryFiles,

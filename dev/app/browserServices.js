@@ -10,6 +10,7 @@ export const platformServices = {
   DatePicker: DateInput,
   filePickers: browserFilePickers,
   brightness: { raise: async () => {}, restore: async () => {} },
+  pdfViewer: { openPdf: async (url) => window.open(url, '_blank', 'noopener'), deleteCopy: () => {} },
   temporaryFiles: { deleteAll: async () => {} },
   secureStorage: {
     getItem: async (name) => localStorage.getItem(SECURE_STORAGE_PREFIX + name),

@@ -1,22 +1,19 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import PdfDocumentView from '../../components/documents/PdfDocumentView';
 import ZoomableImage from '../../components/documents/ZoomableImage';
 import FallbackScreen from '../../components/FallbackScreen';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import WriteButton from '../../components/WriteButton';
 import { useDocumentLinkQuery } from '../../hooks/useDocuments';
-import { useFeedback } from '../../hooks/useFeedback';
-import { formatFileSize } from '../../utils/formatting';
 
 // The first failure is usually a link that expired while the app was suspended, so it is fetched again unasked.
 const MAX_AUTOMATIC_RETRY_COUNT = 1;
 
 export default function DocumentViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { showError } = useFeedback();
   const linkQuery = useDocumentLinkQuery(route.params.documentId);
   const [failureCount, setFailureCount] = useState(0);
   const title = t(`documentKinds.${route.params.kind}.name`);
@@ -33,31 +30,12 @@ export default function DocumentViewerScreen({ navigation, route }) {
     setFailureCount(MAX_AUTOMATIC_RETRY_COUNT);
   }
 
-  async function openPdf() {
-    const { data, error } = await linkQuery.refetch();
-    if (error) showError(error);
-    else openBrowserAsync(data.url).catch(() => showError({ code: 'no_app' }));
-  }
-
   const isPdf = document.mime === 'application/pdf';
   const hasImageFailed = failureCount > MAX_AUTOMATIC_RETRY_COUNT;
 
   return (
     <Screen hasList={!isPdf && !hasImageFailed} title={title} onBack={() => navigation.goBack()}>
-      {isPdf && (
-        <StateView
-          icon="document-text-outline"
-          title={t('documents.pdf')}
-          message={t('viewer.pdfMessage', { size: formatFileSize(document.sizeBytes) })}
-        >
-          <WriteButton
-            title={t('viewer.openPdf')}
-            icon="open-outline"
-            isLoading={linkQuery.isFetching}
-            onPress={openPdf}
-          />
-        </StateView>
-      )}
+      {isPdf && <PdfDocumentView linkQuery={linkQuery} />}
       {hasImageFailed && (
         <StateView icon="image-outline" tone="error" title={t('common.loadFailed')} message={t('viewer.imageFailed')}>
           <WriteButton

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { openBrowserAsync } from 'expo-web-browser';
 
 import {
   buildApplication,
@@ -10,8 +9,6 @@ import {
   renderOpenApplication,
   testQueryStates,
 } from '../../tests/support';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
 const LINK_ROUTE_NAME = 'GET /documents/:id';
 const photo = buildDocument({ kind: 'insurance' });
@@ -70,12 +67,26 @@ test('a photo that fails twice loads again with Retry', async () => {
 });
 
 test('a PDF opens from a fresh link', async () => {
-  const { api } = await renderViewer(pdf);
+  const { api, services } = await renderViewer(pdf);
 
   await pressButton('Open PDF');
 
-  await waitFor(() => expect(openBrowserAsync).toHaveBeenLastCalledWith(`${api.serverUrl}/files/${pdf.id}`));
+  await waitFor(() =>
+    expect(services.pdfViewer.openPdf).toHaveBeenCalledWith(
+      `${api.serverUrl}/files/${pdf.id}`,
+      expect.any(AbortSignal),
+    ),
+  );
   expect(api.getRequests(LINK_ROUTE_NAME)).toHaveLength(2);
+});
+
+test('leaving the viewer deletes the copy of a PDF', async () => {
+  const { services } = await renderViewer(pdf);
+  await pressButton('Open PDF');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(services.pdfViewer.deleteCopy).toHaveBeenCalled());
 });
 
 test('opening a PDF is disabled offline', async () => {

@@ -78,6 +78,7 @@ export function createFakeServices({ serverUrl, secureStorage }) {
       getPendingPhoto: jest.fn(async () => null),
       deleteFile: jest.fn(),
     },
+    pdfViewer: { openPdf: jest.fn(async () => {}), deleteCopy: jest.fn() },
     sharing: { sharePdf: jest.fn(async () => {}) },
     temporaryFiles: { deleteAll: jest.fn(async () => {}) },
     uploader: { uploadFile: jest.fn(async (_destination, _file, { onProgress }) => onProgress(1)) },
