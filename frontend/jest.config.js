@@ -32,6 +32,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),
