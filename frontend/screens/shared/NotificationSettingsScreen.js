@@ -82,7 +82,7 @@ export default function NotificationSettingsScreen({ navigation }) {
         <ListRow
           title={t('alertChannels.status')}
           subtitle={t(`settings.hints.${role}.status`)}
-          badge={<Chip icon="lock-closed" title={t('settings.alwaysOn')} />}
+          titleBadge={<Chip icon="lock-closed" title={t('settings.alwaysOn')} />}
         />
         {CATEGORIES_BY_ROLE[role].map((category) => (
           <SwitchListRow

@@ -83,14 +83,14 @@ export default function ReviewStep({ wizard }) {
       <StepHeading title={t('wizard.review.title')} />
       <RowGroup>
         {buildSummaryRows(draft, t).map(({ stepName, isFixed, ...rowProps }) => (
-          <ListRow key={stepName} {...rowProps} trailing={!isFixed && renderChangeButton(stepName)} />
+          <ListRow key={stepName} {...rowProps} badge={!isFixed && renderChangeButton(stepName)} />
         ))}
       </RowGroup>
       <Card>
         <ListRow
           title={t('application.fee')}
           subtitle={t('wizard.review.validity')}
-          badge={<AppText variant="title">{formatCurrency(draft.feeCents)}</AppText>}
+          badge={<AppText variant="subtitle">{formatCurrency(draft.feeCents)}</AppText>}
         />
       </Card>
       <Notice icon="lock-closed-outline" message={t('wizard.review.paymentNote')} />
