@@ -1,8 +1,15 @@
 const { randomUUID } = require('node:crypto');
 
 const { SERVER_URL, test, waitForEmail } = require('../support');
-const { captureEmail } = require('./capture');
+const { captureEmail, capturePage } = require('./capture');
 const { findTestAccount, submitForm } = require('./steps');
+
+const administrator = findTestAccount('admin');
+
+async function openAdminPage(page, path) {
+  await page.goto(`${SERVER_URL}/admin/${path}`);
+  await submitForm(page, { Email: administrator.email, Password: administrator.password }, 'Log in');
+}
 
 async function captureEmails(page, scenario, recipient, subjectsByName) {
   for (const [name, subjectPattern] of Object.entries(subjectsByName)) {
@@ -66,12 +73,39 @@ test('a repeated sign-up, then clearing', async ({ page, request, scenario }) =>
   await captureEmails(page, scenario, operator.email, { 'already-registered': /already/i });
 
   await postAs(request, operator, '/deletion-request');
-  const administrator = findTestAccount('admin');
-  await page.goto(`${SERVER_URL}/admin/privacy/deletionrequest/`);
-  await submitForm(page, { Email: administrator.email, Password: administrator.password }, 'Log in');
+  await scenario.sendDeletionReminder({ ownerId: operator.id, ageDays: 25 });
+  await captureEmails(page, scenario, administrator.email, { 'deletion-reminder': /due/i });
+  await openAdminPage(page, 'privacy/deletionrequest/');
   await page.getByRole('row').filter({ hasText: operator.email }).getByRole('checkbox').check();
   await page.getByRole('combobox').selectOption('clear_requests');
   await submitForm(page, {}, 'Go');
   await submitForm(page, {}, 'Clear personal data');
   await captureEmails(page, scenario, operator.email, { clearing: /deleted/i });
+});
+
+test('a reviewer invitation', async ({ page, scenario }) => {
+  const emailAddress = `invited-${randomUUID()}@example.test`;
+  await openAdminPage(page, 'accounts/user/add/');
+  await submitForm(page, { Email: emailAddress }, 'Save');
+
+  await captureEmails(page, scenario, emailAddress, { invitation: /reviewer account/i });
+});
+
+test('a payment after cancelling, and its return page', async ({ page, request, scenario }) => {
+  const operator = await scenario.createOperator();
+  const { id } = await scenario.createApplication({ ownerId: operator.id, status: 'awaiting_payment' });
+  const payResponse = await postAs(request, operator, `/applications/${id}/pay`, { returnUrl: 'tsela://payment' });
+  await postAs(request, operator, `/applications/${id}/cancel`);
+  const gatewayResponse = await request.post((await payResponse.json()).paymentUrl, {
+    form: { paymentStatus: 'paid' },
+    maxRedirects: 0,
+  });
+
+  // The page's body is served without its redirect, which a desktop browser cannot follow.
+  const returnUrl = gatewayResponse.headers().location;
+  const body = await (await request.get(returnUrl, { maxRedirects: 0 })).text();
+  await page.route('**/payments/return?*', (route) => route.fulfill({ contentType: 'text/html', body }));
+  await page.goto(returnUrl);
+  await capturePage(page, 'page-return-to-app');
+  await captureEmails(page, scenario, operator.email, { refund: /refunded/i });
 });

@@ -76,6 +76,13 @@ test('privacy notice and refused links', async ({ page }) => {
   }
 });
 
+test('an expired form', async ({ page, context }) => {
+  await page.goto(`${SERVER_URL}/auth/reset`);
+  await context.clearCookies();
+  await submitForm(page, { Email: 'driver@example.test' }, 'Send the link');
+  await capturePage(page, 'page-form-expired');
+});
+
 test('public check', async ({ page, context, scenario }) => {
   const { id: ownerId } = await scenario.createOperator();
   const optionsByName = {

@@ -47,6 +47,8 @@ function startScenarioClient() {
     createPermits: (options) => runScenario('createPermits', options),
     /** `{applicationId}`; ends the attempt's 30 minutes and runs the reconciliation. */
     expirePendingPayment: (options) => runScenario('expirePendingPayment', options),
+    /** `{ownerId, ageDays}`; backdates the operator's deletion request and emails the administrators. */
+    sendDeletionReminder: (options) => runScenario('sendDeletionReminder', options),
     /** Acts on the permits of every test. */
     runNightlyJob: () => runScenario('runNightlyJob'),
     /** `{recipient}`; the emails sent so far, oldest first. */

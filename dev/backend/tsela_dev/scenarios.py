@@ -7,7 +7,7 @@ from typing import Any
 
 from django.utils import timezone
 
-from accounts.models import Role, User
+from accounts.models import OperatorProfile, Role, User
 from accounts.sessions import create_session
 from applications.models import Application
 from applications.selectors import get_application_detail
@@ -21,6 +21,7 @@ from permits import nightly_job
 from permits.models import Permit
 from permits.selectors import get_permit_row
 from permits.serializers import PermitSerializer
+from privacy.tasks import send_deletion_reminders
 from tsela_dev.sample_data.applications import create_sample_application, create_sample_permit, get_sample_reviewer
 from tsela_dev.sample_data.documents import store_required_certificates
 from tsela_dev.sample_data.operators import create_sample_profile, create_sample_vehicle
@@ -116,6 +117,12 @@ def expire_pending_payment(*, application_id: str) -> None:
     reconcile_payments()
 
 
+def send_deletion_reminder(*, owner_id: str, age_days: int) -> None:
+    requested_at = timezone.now() - timedelta(days=age_days)
+    OperatorProfile.objects.filter(user_id=owner_id).update(deletion_requested_at=requested_at)
+    send_deletion_reminders()
+
+
 def run_nightly_job() -> None:
     nightly_job.run_nightly_job()
 
@@ -129,6 +136,7 @@ SCENARIO_FUNCTIONS: tuple[Callable[..., Any], ...] = (
     create_permit,
     create_permits,
     expire_pending_payment,
+    send_deletion_reminder,
     run_nightly_job,
     list_emails,
 )
