@@ -16,6 +16,28 @@ const SCREENS = {
   },
   application: { url: APPLICATION_URL, title: 'Application', open: (page) => pressControl(page, /Under review/) },
   wizard: { url: '**/api/catalog', title: 'Application', open: (page) => pressControl(page, 'New application') },
+  'past-permits': {
+    url: '**/api/permits?scope=past*',
+    title: 'Past permits',
+    permitCount: 4,
+    open: (page) => pressControl(page, 'Past permits'),
+  },
+  'notification-settings': {
+    url: '**/api/prefs',
+    title: 'Notification settings',
+    async open(page) {
+      await openTab(page, 'Account');
+      await pressControl(page, 'Notification settings');
+    },
+  },
+  document: {
+    url: '**/api/documents/*',
+    title: 'Insurance',
+    async open(page) {
+      await pressControl(page, /Under review/);
+      await pressControl(page, /^Insurance/);
+    },
+  },
   queue: { url: '**/api/applications?*', title: 'Queue', isForReviewer: true },
   review: {
     url: APPLICATION_URL,
@@ -29,10 +51,11 @@ function refuseRequest(route, status, message) {
   return route.fulfill({ status, headers: CORS_HEADERS, json: { code: 'refused', message, fieldErrors: {} } });
 }
 
-for (const [name, { url, title, open, isForReviewer }] of Object.entries(SCREENS)) {
+for (const [name, { url, title, open, permitCount, isForReviewer }] of Object.entries(SCREENS)) {
   test(`${name}: loading, failed and offline`, async ({ page, context, scenario }) => {
     const operator = await scenario.createOperator();
     await scenario.createApplication({ ownerId: operator.id, status: 'under_review' });
+    if (permitCount) await scenario.createPermits({ ownerId: operator.id, count: permitCount });
     let releaseRequests;
     const release = new Promise((resolve) => (releaseRequests = resolve));
     await page.route(url, (route) =>
