@@ -13,7 +13,15 @@ const layerZones = LAYER_PATHS.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/.venv/', '**/.expo/', '**/dist/', '.local/', 'backend/staticfiles/', '**/*.d.ts']),
+  globalIgnores([
+    '**/.venv/',
+    '**/.expo/',
+    '**/dist/',
+    '.local/',
+    'test-results/',
+    'backend/staticfiles/',
+    '**/*.d.ts',
+  ]),
   expoConfig,
   {
     rules: {
