@@ -16,14 +16,14 @@ from django.views.decorators.cache import cache_control, never_cache
 from django.views.decorators.gzip import gzip_page
 from django.views.decorators.http import etag, require_safe
 
-from permits.check_texts import NOT_FOUND_BANNER, OFFLINE_BANNERS, ONLINE_BANNERS, PERMIT_TYPE_LABELS
+from permits.check_page import render_check_page
+from permits.check_texts import OFFLINE_BANNERS, PERMIT_TYPE_LABELS
 from permits.models import VERIFY_CODE_LENGTH, Permit, PermitStatus
 from permits.signing import get_public_keys
-from permits.validity import get_permit_validity
 
 VERIFY_CODE_PATTERN = re.compile(rf"[A-Za-z0-9]{{{VERIFY_CODE_LENGTH}}}")
 CODE_HASH_LENGTH = 16
-PUBLIC_FIELD_NAMES = ["business_name", "registration", "permit_type", "valid_from", "valid_to", "status"]
+PUBLIC_ROWS = Permit.objects.values("business_name", "registration", "permit_type", "valid_from", "valid_to", "status")
 
 apply_check_policy: Callable[..., Any] = csp(
     {
@@ -51,9 +51,13 @@ def find_public_fields(verify_code: str) -> Mapping[str, Any] | None:
     if not VERIFY_CODE_PATTERN.fullmatch(verify_code):
         return None
     try:
-        return Permit.objects.values(*PUBLIC_FIELD_NAMES).get(verify_code=verify_code)
+        return PUBLIC_ROWS.get(verify_code=verify_code)
     except Permit.DoesNotExist:
         return None
+
+
+def get_csp_nonce(request: HttpRequest) -> str:
+    return str(request.csp_nonce)  # type: ignore[attr-defined]
 
 
 @require_safe
@@ -61,31 +65,12 @@ def find_public_fields(verify_code: str) -> Mapping[str, Any] | None:
 @apply_check_policy
 def show_public_check(request: HttpRequest, verify_code: str) -> HttpResponse:
     permit = find_public_fields(verify_code)
-    checked_at = timezone.localtime()
-    banner = NOT_FOUND_BANNER
-    if permit:
-        validity = get_permit_validity(
-            status=permit["status"],
-            valid_from=permit["valid_from"],
-            valid_to=permit["valid_to"],
-            current_date=checked_at.date(),
-        )
-        banner = ONLINE_BANNERS[validity]
-
     language = select_language(request)
-    context = {
-        "permit": permit,
-        "permit_type_label": permit and PERMIT_TYPE_LABELS[permit["permit_type"]],
-        "banner": banner,
-        "checked_at": checked_at,
-        "language": language,
-        "languages": settings.LANGUAGES,
-    }
-    with translation.override(language):
-        response = render(request, "permits/check.html", context, status=200 if permit else 404)
-    response["Content-Language"] = language
-    response["X-Robots-Tag"] = "noindex"
-    return response
+    return HttpResponse(
+        render_check_page(permit, language=language, csp_nonce=get_csp_nonce(request)),
+        status=200 if permit else 404,
+        headers={"Content-Language": language, "X-Robots-Tag": "noindex"},
+    )
 
 
 @require_safe
@@ -94,6 +79,7 @@ def show_public_check(request: HttpRequest, verify_code: str) -> HttpResponse:
 @apply_check_policy
 def show_offline_page(request: HttpRequest) -> HttpResponse:
     context = {
+        "csp_nonce": get_csp_nonce(request),
         "banners": OFFLINE_BANNERS,
         "languages": settings.LANGUAGES,
         "time_zone": settings.TIME_ZONE,

@@ -87,6 +87,12 @@ def test_business_name_stays_text(client):
     assert "&lt;script&gt;alert(1)&lt;/script&gt;" in page
 
 
+def test_placeholder_in_business_name_stays_text(client):
+    page = check_permit(client, PermitFactory(business_name="${csp_nonce} $ Freight")).text
+
+    assert "${csp_nonce} $ Freight" in page
+
+
 @pytest.mark.parametrize("verify_code", ["a" * 32, "short", "%00" + "a" * 31, "%F0%9F%9A%9A", "a" * 32 + "/"])
 def test_unknown_code_shows_no_such_permit(client, verify_code):
     response = client.get(f"/check/{verify_code}")

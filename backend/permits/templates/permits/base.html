@@ -7,7 +7,7 @@
 <meta name="format-detection" content="telephone=no">
 <title>{% block title %}Tsela{% endblock %}</title>
 <link rel="icon" href="data:,">
-<style nonce="{{ request.csp_nonce }}">{% include "permits/check.css" %}</style>
+<style nonce="{{ csp_nonce }}">{% include "permits/check.css" %}</style>
 </head>
 <body>
 {% block body %}{% endblock %}
