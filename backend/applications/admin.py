@@ -1,10 +1,9 @@
-from typing import cast
-
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from applications.models import Application, ApplicationEvent, ApplicationQuerySet, Document, Status
+from applications.models import Application, ApplicationEvent, Document, Status
+from applications.search import filter_by_search_term
 from common.admin import ReadOnlyAdminMixin
 
 
@@ -38,5 +37,4 @@ class ApplicationAdmin(ReadOnlyAdminMixin, admin.ModelAdmin):
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Application], search_term: str
     ) -> tuple[QuerySet[Application], bool]:
-        applications = cast(ApplicationQuerySet, queryset)
-        return applications.filter_by_search_term(search_term) if search_term else applications, False
+        return filter_by_search_term(queryset, search_term) if search_term else queryset, False

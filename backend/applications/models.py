@@ -1,23 +1,21 @@
-import re
 import uuid
 from typing import Self
 
 from django.conf import settings
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Func, Q, Subquery, Value
-from django.db.models.functions import Concat, Lower
+from django.db.models import Q
+from django.db.models.functions import Concat
 from django.utils import timezone
 
 from accounts.models import User
+from applications.search import SearchSubstrings, build_search_token
 from catalog.models import CURRENCY, BorderPost, Country, DocumentKind, PermitType
 from permits.models import Permit
 from vehicles.models import MAX_REGISTRATION_LENGTH, VIN_LENGTH, Vehicle, VehicleType
 
 DRAFT_STEP_COUNT = 5
 MAX_TEXT_LENGTH = 2000
-TRIGRAM_LENGTH = 3
-PERMIT_NUMBER_TOKEN = re.compile(r"cb([a-z])(\d{4})(\d{6,})")
 
 
 class Status(models.TextChoices):
@@ -40,36 +38,11 @@ CURRENT_STATUSES = (Status.DRAFT, *OPEN_STATUSES)
 EDITABLE_STATUSES = (Status.DRAFT, Status.INFO_REQUESTED)
 
 
-def build_search_token(field_name: str) -> Concat:
-    """Return a space followed by the field's letters and digits in lower case."""
-    alphanumeric = Func(
-        field_name,
-        Value("[^[:alnum:]]"),
-        Value(""),
-        Value("g"),
-        function="REGEXP_REPLACE",
-        output_field=models.TextField(),
-    )
-    return Concat(Value(" "), Lower(alphanumeric), output_field=models.TextField())
-
-
 class ApplicationQuerySet(models.QuerySet["Application"]):
     def filter_visible_to(self, user: User) -> Self:
         if user.is_reviewer:
             return self.exclude(status=Status.DRAFT)
         return self.filter(owner_id=user.pk)
-
-    def filter_by_search_term(self, term: str) -> Self:
-        """Match part of the business name, registration or permit number, ignoring case and punctuation."""
-        token = "".join(filter(str.isalnum, term)).lower()
-        if not token:
-            return self.none()
-        # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
-        if match := PERMIT_NUMBER_TOKEN.fullmatch(token):
-            number = "-".join(("cb", *match.groups())).upper()
-            return self.filter(permit=Subquery(Permit.objects.filter(number=number).values("pk")))
-        # A token shorter than a trigram can use the index only when it is anchored to the start of a value.
-        return self.filter(search_text__contains=token if len(token) >= TRIGRAM_LENGTH else f" {token}")
 
 
 class Application(models.Model):
@@ -167,10 +140,13 @@ class Application(models.Model):
         )
         indexes = (
             models.Index(name="application_owner_created", fields=("owner", "created_at")),
-            models.Index(name="application_status_submitted", fields=("status", "submitted_at")),
+            # With id, this is the queue's whole order. Otherwise the planner prefers the next index, and filters.
+            models.Index(name="application_status_order", fields=("status", "submitted_at", "id")),
             models.Index(name="application_submitted", fields=("submitted_at",)),
             models.Index(name="application_vin", fields=("vin",)),
             GinIndex(name="application_search", fields=("search_text",), opclasses=("gin_trgm_ops",)),
+            # Every search reads the whole list of pending entries, so its limit is far below the default of 4,096 kB.
+            GinIndex(SearchSubstrings("search_text"), name="application_search_substrings", gin_pending_list_limit=64),
         )
 
     def __str__(self) -> str:

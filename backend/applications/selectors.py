@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from django.db.models import Case, F, QuerySet, When
+from django.db.models import Case, F, OuterRef, QuerySet, Subquery, When
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -20,6 +20,7 @@ from applications.models import (
     Document,
     Status,
 )
+from applications.search import filter_by_search_term
 from applications.services.document_reuse import find_reusable_documents
 from applications.services.review import calculate_valid_from
 from catalog.models import DocumentKind, Tariff
@@ -41,7 +42,6 @@ SUMMARY_FIELDS = (
     "current_registration",
     "business_name",
     "draft_step",
-    "created_at",
     "submitted_at",
     "updated_at",
     "permit_id",
@@ -52,6 +52,8 @@ DETAIL_FIELDS = (
     "version",
     "entry_post_id",
     "exit_post_id",
+    "entry_post_name",
+    "exit_post_name",
     "start_date",
     "currency",
     "decided_at",
@@ -59,28 +61,43 @@ DETAIL_FIELDS = (
     "info_request",
     "renews_permit_id",
 )
+EVENT_FIELDS = ("id", "status", "note", "created_at")
+PAYMENT_FIELDS = ("id", "status", "amount_cents", "gateway_ref", "updated_at")
 
 
-@cache
-def build_base_query(*, is_reviewer: bool) -> ApplicationQuerySet:
-    """Built once, because resolving the joins costs more than running the query. Callers evaluate only a copy."""
+def annotate_applications(*, is_reviewer: bool) -> ApplicationQuerySet:
     live_registration = When(status__in=EDITABLE_STATUSES, vehicle__deleted_at=None, then="vehicle__registration")
     return Application.objects.annotate(
         country_name=F("country__name"),
         current_registration=F("registration") if is_reviewer else Case(live_registration, default="registration"),
         has_unread_messages=F("has_unread_for_reviewer" if is_reviewer else "has_unread_for_operator"),
-        renewed_permit_valid_to=F("renews_permit__valid_to"),
+        # A join would also read the permits of the matches that are not on the page.
+        renewed_permit_valid_to=Subquery(Permit.objects.filter(pk=OuterRef("renews_permit")).values("valid_to")),
     )
 
 
-def get_annotated_applications(user: User) -> ApplicationQuerySet:
-    return build_base_query(is_reviewer=user.is_reviewer).filter_visible_to(user)
+@cache
+def build_list_query(*, is_reviewer: bool) -> ApplicationQuerySet:
+    """Built once, because resolving the joins costs more than running the query. Callers evaluate only a copy."""
+    # The cursor of an operator's list holds created_at.
+    field_names = SUMMARY_FIELDS if is_reviewer else (*SUMMARY_FIELDS, "created_at")
+    return annotate_applications(is_reviewer=is_reviewer).values(*field_names)
+
+
+@cache
+def build_detail_query(*, is_reviewer: bool) -> ApplicationQuerySet:
+    """Built once, as build_list_query is."""
+    return (
+        annotate_applications(is_reviewer=is_reviewer)
+        .annotate(entry_post_name=F("entry_post__name"), exit_post_name=F("exit_post__name"))
+        .select_related("vehicle")
+    )
 
 
 def get_application_rows(
     user: User, *, scope: str = "", status: str = "", min_age_days: int = 0, search: str = ""
 ) -> QuerySet[Application, Any]:
-    applications = get_annotated_applications(user)
+    applications = build_list_query(is_reviewer=user.is_reviewer).filter_visible_to(user)
     if scope == "current":
         applications = applications.filter(status__in=CURRENT_STATUSES)
     elif scope == "past":
@@ -90,13 +107,13 @@ def get_application_rows(
     if min_age_days:
         applications = applications.filter(submitted_at__lte=timezone.now() - timedelta(days=min_age_days))
     if search:
-        applications = applications.filter_by_search_term(search)
+        applications = filter_by_search_term(applications, search)
 
     if user.is_operator:
         ordering = ("-created_at", "-id")
     else:
         ordering = ("submitted_at", "id") if status in OPEN_STATUSES else ("-submitted_at", "-id")
-    return applications.order_by(*ordering).values(*SUMMARY_FIELDS)
+    return applications.order_by(*ordering)
 
 
 def count_queue() -> dict[str, int]:
@@ -168,7 +185,7 @@ def get_applicant(application: Application) -> OperatorProfile | None:
 
 def get_application_detail(application_id: UUID, user: User) -> dict[str, Any]:
     """Return the application as user may see it. Raises Http404 if it is not visible to them."""
-    applications = get_annotated_applications(user).select_related("vehicle", "entry_post", "exit_post")
+    applications = build_detail_query(is_reviewer=user.is_reviewer).filter_visible_to(user)
     application = get_object_or_404(applications, pk=application_id)
     is_draft = application.status == Status.DRAFT
     tariff = Tariff.objects.filter(pk=application.permit_type).first()
@@ -178,14 +195,12 @@ def get_application_detail(application_id: UUID, user: User) -> dict[str, Any]:
         **{name: getattr(application, name) for name in (*SUMMARY_FIELDS, *DETAIL_FIELDS)},
         "vehicle_id": application.vehicle_id if vehicle else None,
         "vehicle": vehicle,
-        "entry_post_name": application.entry_post and application.entry_post.name,
-        "exit_post_name": application.exit_post and application.exit_post.name,
         "fee_cents": tariff.fee_cents if is_draft and tariff else application.fee_cents,
         "required_document_kinds": required_kinds,
-        "events": application.events.all(),
+        "events": application.events.values(*EVENT_FIELDS),
         "documents": [build_document_row(document) for document in application.documents.all()],
         "reusable_documents": find_reusable_documents(application, required_kinds) if is_draft else [],
-        "payments": [] if is_draft else application.payments.order_by("-created_at"),
+        "payments": [] if is_draft else application.payments.order_by("-created_at").values(*PAYMENT_FIELDS),
         "permit": get_permit_row(application.permit_id) if application.permit_id else None,
         "proposed_validity": calculate_proposed_validity(application),
         "applicant": get_applicant(application) if user.is_reviewer else None,

@@ -29,7 +29,7 @@ class ApplicationSummarySerializer(RowSerializer):
     renewed_permit_valid_to = serializers.DateField(allow_null=True)
 
 
-class ApplicationVehicleSerializer(CamelCaseSerializer):
+class ApplicationVehicleSerializer(RowSerializer):
     registration = serializers.CharField()
     vin = serializers.CharField()
     make = serializers.CharField()
@@ -38,14 +38,14 @@ class ApplicationVehicleSerializer(CamelCaseSerializer):
     seats = serializers.IntegerField()
 
 
-class ApplicationEventSerializer(CamelCaseSerializer):
+class ApplicationEventSerializer(RowSerializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(Status.choices, help_text="The status after the change.")
     note = BlankAsNullField()
     created_at = serializers.DateTimeField()
 
 
-class ApplicationPaymentSerializer(CamelCaseSerializer):
+class ApplicationPaymentSerializer(RowSerializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(("pending", "paid", "failed"))
     amount_cents = serializers.IntegerField()

@@ -72,6 +72,30 @@ def test_search_matches_business_registration_and_permit_number(reviewer_client,
     assert list_ids(reviewer_client, search=term) == get_ids(application)
 
 
+@pytest.mark.parametrize(
+    "term", ["Route 66 Long Distance Carriers", "long distance", "ng distance carr", "te 66 l", "route 66 long"]
+)
+def test_search_matches_long_part_of_business_name(reviewer_client, term):
+    application = ApplicationFactory(under_review=True, business_name="Route 66 Long Distance Carriers")
+    ApplicationFactory(under_review=True)
+
+    assert list_ids(reviewer_client, search=term) == get_ids(application)
+
+
+def test_search_skips_name_that_has_only_both_ends_of_term(reviewer_client):
+    ApplicationFactory(under_review=True, business_name="Johannesburg North Freight Lines")
+
+    assert list_ids(reviewer_client, search="Johannesburg South Freight Lines") == []
+
+
+@pytest.mark.parametrize("term", ["CB-G-2027-0045", "CB-G-2027-00", "G-2027-004512", "2027-004512", "004512"])
+def test_search_matches_part_of_permit_number(reviewer_client, term):
+    application = ApplicationFactory(approved=True, permit__number="CB-G-2027-004512")
+    ApplicationFactory(approved=True, permit__number="CB-G-2027-014612")
+
+    assert list_ids(reviewer_client, search=term) == get_ids(application)
+
+
 @pytest.mark.parametrize("term", ["%", "_", "\U0001f69a", "<script>"])
 def test_search_treats_wildcards_as_text(reviewer_client, term):
     ApplicationFactory(under_review=True)
