@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from boto3.s3.transfer import TransferConfig
 from botocore.config import Config
 
 from config.settings.core import AGENCY_EMAIL, TIME_ZONE
@@ -69,6 +70,8 @@ STORAGES: dict[str, Any] = {
             "access_key": S3_ACCESS_KEY_ID,
             "secret_key": S3_SECRET_ACCESS_KEY,
             "querystring_expire": 600,
+            # A file is 10 MB at most. Each transfer thread would keep a memory arena of its own.
+            "transfer_config": TransferConfig(use_threads=False),
             "client_config": Config(
                 signature_version="s3v4",
                 s3={"addressing_style": "path"},
