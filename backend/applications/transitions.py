@@ -4,7 +4,6 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 
-from accounts.models import User
 from applications.models import Application, ApplicationEvent, Status
 from common.errors import ConflictError
 from notifications.live_events import publish_to_reviewers, publish_to_user
@@ -53,14 +52,14 @@ def build_status_conflict(application: Application) -> ConflictError:
     return ConflictError(f"You cannot do this while the application's status is {status_label}.", code="invalid_status")
 
 
-def apply_transition(application: Application, status: Status, *, actor: User | None, note: str = "") -> None:
-    """Save a locked application with a new status and append the event. actor is None for the server's own changes."""
+def apply_transition(application: Application, status: Status, *, actor_id: UUID | None, note: str = "") -> None:
+    """Save a locked application with a new status and append the event. The server's own changes have no actor_id."""
     check_transition(application, status)
     application.status = status
     application.version += 1
     application.save()
     ApplicationEvent.objects.create(
-        application=application, version=application.version, status=status, actor=actor, note=note
+        application=application, version=application.version, status=status, actor_id=actor_id, note=note
     )
     publish_application_event(application)
     if application.renews_permit:

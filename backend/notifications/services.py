@@ -46,7 +46,11 @@ def create_notifications(notifications: list[Notification]) -> None:
 
 
 def _get_prefs_of_active_users(user_ids: set[UUID]) -> dict[UUID, NotificationPref]:
-    users = User.objects.filter(id__in=user_ids, is_active=True).select_related("notification_pref")
+    users = (
+        User.objects.filter(id__in=user_ids, is_active=True)
+        .select_related("notification_pref")
+        .only("notification_pref")
+    )
     return {user.id: get_prefs(user) for user in users}
 
 

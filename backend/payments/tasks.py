@@ -50,5 +50,5 @@ def close_lapsed_renewals() -> None:
 def cancel_lapsed_renewal(application: Application) -> None:
     application = lock_application(application.pk)
     if application.status == Status.AWAITING_PAYMENT:
-        apply_transition(application, Status.CANCELLED, actor=None, note=LAPSED_RENEWAL_NOTE)
+        apply_transition(application, Status.CANCELLED, actor_id=None, note=LAPSED_RENEWAL_NOTE)
         notify_renewal_lapsed(application)

@@ -13,7 +13,7 @@ from rest_framework.views import APIView
 
 from accounts.permissions import IsOperator, get_request_user
 from applications.serializers.applications import ApplicationDetailSerializer
-from applications.views.access import get_visible_application
+from applications.views.access import check_application_is_visible, get_visible_application
 from applications.views.applications import build_detail_response
 from common.api import validate_input
 from common.redirects import redirect_to_app
@@ -32,8 +32,8 @@ class PayView(APIView):
     @extend_schema(request=PaySerializer, responses=PaymentPageSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         """Return the gateway page of the pending attempt, or of a new one."""
-        application = get_visible_application(request, pk)
-        payment = checkout.start_payment(application, **validate_input(PaySerializer, request.data))
+        check_application_is_visible(request, pk)
+        payment = checkout.start_payment(pk, **validate_input(PaySerializer, request.data))
         return Response(PaymentPageSerializer(payment).data)
 
 

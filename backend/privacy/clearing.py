@@ -92,7 +92,7 @@ def _close_unpaid_applications(applications: list[Application]) -> None:
         if application.status == Status.DRAFT:
             delete_draft(application.id)
         elif application.status == Status.AWAITING_PAYMENT:
-            apply_transition(application, Status.CANCELLED, actor=None, note="The account was closed.")
+            apply_transition(application, Status.CANCELLED, actor_id=None, note="The account was closed.")
 
 
 def _delete_log_entries(user: User) -> None:

@@ -10,7 +10,7 @@ from applications.models import Application, Kind, Status
 from applications.services.documents import lock_editable_application
 from applications.services.stored_files import delete_documents
 from applications.services.validation import (
-    get_border_post_error,
+    get_border_post_errors,
     get_country_error,
     get_start_date_error,
     raise_field_errors,
@@ -32,7 +32,8 @@ ERROR_KEYS = {
     "exit_post_id": "exitPost",
     "start_date": "startDate",
 }
-ROUTE_FIELDS = {"entry_post_id", "exit_post_id", "start_date"}
+POST_FIELDS = ("entry_post_id", "exit_post_id")
+ROUTE_FIELDS = {*POST_FIELDS, "start_date"}
 
 
 def check_fields_are_editable(application: Application, changed_fields: set[str]) -> None:
@@ -52,10 +53,8 @@ def check_field_values(application: Application, field_names: set[str]) -> None:
     if "vehicle_id" in field_names and application.vehicle_id:
         is_owned = Vehicle.objects.filter_by_owner(application.owner_id).filter(pk=application.vehicle_id).exists()
         errors["vehicleId"] = None if is_owned else "Choose one of your vehicles."
-    if "entry_post_id" in field_names:
-        errors["entryPost"] = get_border_post_error(application.entry_post_id, application.country_id)
-    if "exit_post_id" in field_names:
-        errors["exitPost"] = get_border_post_error(application.exit_post_id, application.country_id)
+    if post_codes := {ERROR_KEYS[name]: getattr(application, name) for name in POST_FIELDS if name in field_names}:
+        errors |= get_border_post_errors(application.country_id, post_codes)
     if "start_date" in field_names:
         errors["startDate"] = get_start_date_error(application.start_date)
     raise_field_errors(errors)

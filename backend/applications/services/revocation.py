@@ -18,7 +18,7 @@ SURRENDER_REASON = "Surrendered by the holder."
 def cancel_renewal(renewal: Application, permit: Permit, actor: User) -> None:
     is_paid = renewal.status != Status.AWAITING_PAYMENT
     note = f"Permit {permit.number} was revoked, so it cannot be renewed."
-    apply_transition(renewal, Status.CANCELLED, actor=actor, note=note)
+    apply_transition(renewal, Status.CANCELLED, actor_id=actor.pk, note=note)
     email_body = f"Your renewal ({describe_application(renewal)}) was cancelled. {note}"
     if is_paid:
         email_body += f" {settings.AGENCY_NAME} will refund the fee."

@@ -9,7 +9,7 @@ from applications.models import OPEN_STATUSES, Application, Kind, Status
 from applications.notifications import notify_involved_reviewers
 from applications.services.renewals import convert_to_new_application, is_lapsed_renewal
 from applications.services.validation import (
-    get_border_post_error,
+    get_border_post_errors,
     get_country_error,
     get_documents_error,
     get_start_date_error,
@@ -37,8 +37,8 @@ def check_fields(application: Application) -> None:
     }
     # A renewal cannot change its route, so a post that has closed since does not block it.
     if application.kind == Kind.NEW:
-        errors["entryPost"] = get_border_post_error(application.entry_post_id, application.country_id)
-        errors["exitPost"] = get_border_post_error(application.exit_post_id, application.country_id)
+        post_codes = {"entryPost": application.entry_post_id, "exitPost": application.exit_post_id}
+        errors |= get_border_post_errors(application.country_id, post_codes)
     if application.status == Status.DRAFT:
         errors["country"] = get_country_error(application.country_id)
         # Not checked on resubmit: the date may pass during review, and the permit then starts at approval.
@@ -89,7 +89,7 @@ def submit_application(application_id: UUID) -> Application:
     prepare_for_review(application)
     application.fee_cents = Tariff.objects.get(pk=application.permit_type).fee_cents
     application.submitted_at = timezone.now()
-    apply_transition(application, Status.AWAITING_PAYMENT, actor=application.owner)
+    apply_transition(application, Status.AWAITING_PAYMENT, actor_id=application.owner_id)
     return application
 
 
@@ -103,6 +103,6 @@ def resubmit_application(application_id: UUID) -> Application:
     if application.status != Status.INFO_REQUESTED:
         raise build_status_conflict(application)
     prepare_for_review(application)
-    apply_transition(application, Status.UNDER_REVIEW, actor=application.owner)
+    apply_transition(application, Status.UNDER_REVIEW, actor_id=application.owner_id)
     notify_involved_reviewers(application, EventType.RESUBMITTED, "Application resubmitted")
     return application

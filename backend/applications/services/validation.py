@@ -26,10 +26,12 @@ def get_country_error(country_code: str | None) -> str | None:
     return None
 
 
-def get_border_post_error(post_code: str | None, country_code: str | None) -> str | None:
-    if not BorderPost.objects.filter(pk=post_code, country_id=country_code, is_active=True).exists():
-        return "Choose a border post from the list for this country."
-    return None
+def get_border_post_errors(country_code: str | None, post_codes: Mapping[str, str | None]) -> dict[str, str]:
+    """Return the errors of post_codes, under the same keys."""
+    active_posts = BorderPost.objects.filter(pk__in=post_codes.values(), country_id=country_code, is_active=True)
+    active_codes = set(active_posts.values_list("pk", flat=True))
+    message = "Choose a border post from the list for this country."
+    return {key: message for key, post_code in post_codes.items() if post_code not in active_codes}
 
 
 def get_start_date_error(start_date: date | None) -> str | None:

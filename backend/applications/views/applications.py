@@ -20,7 +20,7 @@ from applications.services.document_reuse import reuse_documents
 from applications.services.drafts import create_draft, delete_draft, update_application
 from applications.services.renewals import apply_again
 from applications.services.submission import resubmit_application, submit_application
-from applications.views.access import OperatorWriteView, get_visible_application
+from applications.views.access import OperatorWriteView, check_application_is_visible, get_visible_application
 from common.api import validate_input
 
 
@@ -57,14 +57,15 @@ class ApplicationDetailView(OperatorWriteView):
     @extend_schema(request=DraftFieldsSerializer, responses=ApplicationDetailSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
         """Edit a draft, or the route and start date while information is requested."""
-        application = get_visible_application(request, pk)
-        update_application(application.pk, validate_input(DraftFieldsSerializer, request.data))
+        check_application_is_visible(request, pk)
+        update_application(pk, validate_input(DraftFieldsSerializer, request.data))
         return build_detail_response(pk, get_request_user(request))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, pk: UUID) -> Response:
         """Delete a draft."""
-        delete_draft(get_visible_application(request, pk).pk)
+        check_application_is_visible(request, pk)
+        delete_draft(pk)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -74,7 +75,8 @@ class SubmitView(APIView):
     @extend_schema(request=None, responses=ApplicationDetailSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         """Submit a draft for payment. A duplicate is refused with `duplicate_application`."""
-        submit_application(get_visible_application(request, pk).pk)
+        check_application_is_visible(request, pk)
+        submit_application(pk)
         return build_detail_response(pk, get_request_user(request))
 
 
@@ -84,7 +86,8 @@ class ResubmitView(APIView):
     @extend_schema(request=None, responses=ApplicationDetailSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         """Return the application to review after a request for information."""
-        resubmit_application(get_visible_application(request, pk).pk)
+        check_application_is_visible(request, pk)
+        resubmit_application(pk)
         return build_detail_response(pk, get_request_user(request))
 
 
@@ -94,7 +97,8 @@ class ReuseDocumentsView(APIView):
     @extend_schema(request=None, responses=ApplicationDetailSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         """Attach all of a draft's `reusableDocuments`."""
-        reuse_documents(get_visible_application(request, pk).pk)
+        check_application_is_visible(request, pk)
+        reuse_documents(pk)
         return build_detail_response(pk, get_request_user(request))
 
 

@@ -13,7 +13,7 @@ from applications.models import Application, Document
 from applications.selectors import build_document_row
 from applications.serializers.documents import LinkedDocumentSerializer, NewUploadSerializer, PendingUploadSerializer
 from applications.services.documents import confirm_document_upload, remove_document, start_upload
-from applications.views.access import OperatorWriteView, get_visible_application
+from applications.views.access import OperatorWriteView, check_application_is_visible
 from common.api import validate_input
 from common.storage import create_download_link, create_upload_link
 
@@ -36,7 +36,8 @@ class UploadView(APIView):
     def post(self, request: Request) -> Response:
         """Issue a signed upload link. The file is attached only when the upload is confirmed."""
         values = validate_input(NewUploadSerializer, request.data)
-        upload = start_upload(get_visible_application(request, values["application_id"]).pk, values["kind"])
+        check_application_is_visible(request, values["application_id"])
+        upload = start_upload(values["application_id"], values["kind"])
         row = {"id": upload.pk, "upload": create_upload_link(upload.file_key, MAX_FILE_SIZE_BYTES)}
         return Response(PendingUploadSerializer(row).data, status.HTTP_201_CREATED)
 

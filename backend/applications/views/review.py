@@ -10,7 +10,7 @@ from applications.selectors import count_queue
 from applications.serializers.applications import ApplicationDetailSerializer, QueueCountsSerializer
 from applications.serializers.inputs import DecisionSerializer, InformationRequestSerializer, RejectionSerializer
 from applications.services.review import approve_application, reject_application, request_information
-from applications.views.access import get_visible_application
+from applications.views.access import check_application_is_visible
 from applications.views.applications import build_detail_response
 from common.api import validate_input
 
@@ -30,8 +30,8 @@ class ApproveView(APIView):
     def post(self, request: Request, pk: UUID) -> Response:
         """Approve and issue the permit. A changed application is refused with `stale_version`."""
         reviewer = get_request_user(request)
-        application = get_visible_application(request, pk)
-        approve_application(application.pk, reviewer=reviewer, **validate_input(DecisionSerializer, request.data))
+        check_application_is_visible(request, pk)
+        approve_application(pk, reviewer=reviewer, **validate_input(DecisionSerializer, request.data))
         return build_detail_response(pk, reviewer)
 
 
@@ -41,8 +41,8 @@ class RejectView(APIView):
     @extend_schema(request=RejectionSerializer, responses=ApplicationDetailSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         reviewer = get_request_user(request)
-        application = get_visible_application(request, pk)
-        reject_application(application.pk, reviewer=reviewer, **validate_input(RejectionSerializer, request.data))
+        check_application_is_visible(request, pk)
+        reject_application(pk, reviewer=reviewer, **validate_input(RejectionSerializer, request.data))
         return build_detail_response(pk, reviewer)
 
 
@@ -52,7 +52,7 @@ class RequestInformationView(APIView):
     @extend_schema(request=InformationRequestSerializer, responses=ApplicationDetailSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
         reviewer = get_request_user(request)
-        application = get_visible_application(request, pk)
+        check_application_is_visible(request, pk)
         values = validate_input(InformationRequestSerializer, request.data)
-        request_information(application.pk, reviewer=reviewer, **values)
+        request_information(pk, reviewer=reviewer, **values)
         return build_detail_response(pk, reviewer)

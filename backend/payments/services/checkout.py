@@ -36,14 +36,13 @@ def translate_gateway_errors() -> Iterator[None]:
 
 
 @translate_gateway_errors()
-def start_payment(application: Application, *, return_url: str) -> Payment:
+def start_payment(application_id: UUID, *, return_url: str) -> Payment:
     """Return the pending attempt, or a new one, with its gateway page."""
-    expired_payment = application.payments.filter(status=PaymentStatus.PENDING, expires_at__lte=timezone.now()).first()
-    if expired_payment:
-        sync_payment(expired_payment)
-
     # The attempt is committed first, so that a retry after a lost gateway response reuses its reference.
-    payment = get_or_create_pending_payment(application.pk, return_url=return_url)
+    payment = get_or_create_pending_payment(application_id, return_url=return_url)
+    if payment.is_expired:
+        sync_payment(payment)
+        payment = get_or_create_pending_payment(application_id, return_url=return_url)
     if not payment.gateway_ref:
         register_payment(payment)
     return payment
@@ -54,14 +53,15 @@ def get_or_create_pending_payment(application_id: UUID, *, return_url: str) -> P
     application = lock_application(application_id)
     if application.status != Status.AWAITING_PAYMENT:
         raise build_status_conflict(application)
+    # The application's lock makes update_or_create's own lock and savepoints unnecessary.
+    if payment := application.payments.filter(status=PaymentStatus.PENDING).first():
+        payment.return_url = return_url
+        payment.save(update_fields=["return_url"])
+        return payment
+
     expires_at = calculate_payment_expiry(application)
     if expires_at <= timezone.now():
         raise ConflictError(RENEWAL_LAPSED_MESSAGE, code="renewal_lapsed")
-
-    # The application's lock makes update_or_create's own lock and savepoints unnecessary.
-    pending_payments = application.payments.filter(status=PaymentStatus.PENDING)
-    if pending_payments.update(return_url=return_url):
-        return pending_payments.get()
     return application.payments.create(
         return_url=return_url,
         amount_cents=cast(int, application.fee_cents),
@@ -107,7 +107,7 @@ def cancel_application(application: Application) -> None:
     with transaction.atomic():
         application = lock_application(application.pk)
         if application.status == Status.AWAITING_PAYMENT:
-            apply_transition(application, Status.CANCELLED, actor=application.owner)
+            apply_transition(application, Status.CANCELLED, actor_id=application.owner_id)
         elif application.status == Status.DRAFT:
             raise build_status_conflict(application)
         elif application.status != Status.CANCELLED:

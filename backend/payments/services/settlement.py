@@ -54,7 +54,7 @@ def record_money_received(payment: Payment, report: gateway.GatewayPayment) -> N
         notify_refund_due(application, payment)
         publish_application_event(application)
     else:
-        apply_transition(application, Status.UNDER_REVIEW, actor=None)
+        apply_transition(application, Status.UNDER_REVIEW, actor_id=None)
         notify_payment_received(application, payment)
 
 

@@ -7,7 +7,7 @@ RETURN_URL = "tsela://payment"
 
 
 def start_attempt(application):
-    return start_payment(application, return_url=RETURN_URL)
+    return start_payment(application.pk, return_url=RETURN_URL)
 
 
 def post_pay(client, application, return_url=RETURN_URL):

@@ -107,7 +107,8 @@ def test_admin_log_of_deleted_sign_in_record_is_cleared(run_clearing, client, ad
 
 
 def test_application_paid_at_gateway_blocks_clearing(requester, run_clearing, fake_gateway):
-    payment = start_payment(ApplicationFactory(owner=requester, awaiting_payment=True), return_url="tsela://payment")
+    application = ApplicationFactory(owner=requester, awaiting_payment=True)
+    payment = start_payment(application.pk, return_url="tsela://payment")
     fake_gateway.set_status(payment, "paid")
 
     assert "A paid application is undecided" in run_clearing().text
