@@ -33,13 +33,13 @@ function compareCopies(first, second) {
 }
 
 /** Returns the permit at once from its own query or either list. `dataUpdatedAt` is when that copy was fetched. */
-export function usePermitQuery(permitId) {
+export function usePermitQuery(permitId, { canFetch }) {
   const runtime = useAppRuntime();
   const { isSignedIn } = useSession();
   const findPermit = useCallback((permits) => permits.find(({ id }) => id === permitId), [permitId]);
   const findPagedPermit = useCallback((pagedData) => findPermit(flattenPages(pagedData)), [findPermit]);
 
-  const detailQuery = useQuery({ ...getPermitOptions(runtime, permitId), enabled: isSignedIn && Boolean(permitId) });
+  const detailQuery = useQuery({ ...getPermitOptions(runtime, permitId), enabled: isSignedIn && canFetch });
   const currentQuery = useQuery({ ...getCurrentPermitsOptions(runtime), enabled: false, select: findPermit });
   const pastQuery = useInfiniteQuery({ ...getPastPermitsOptions(runtime), enabled: false, select: findPagedPermit });
 

@@ -23,21 +23,11 @@ function TicketField({ label, value, isHalfWidth }) {
   );
 }
 
-/** What the official reads. `t` translates into the official's language. */
-export default function PermitTicket({ permit, validity, t }) {
-  const { width, height } = useWindowDimensions();
-  const qrSize = Math.round(Math.min(width * QR_WIDTH_FRACTION, height * QR_MAX_HEIGHT_FRACTION));
+function TicketDetails({ permit, t }) {
   const countryName = t(`countries.${permit.country}`, { defaultValue: permit.countryName });
 
   return (
-    <View style={styles.ticket}>
-      <ValidityBanner permit={permit} validity={validity} t={t} />
-      <View style={styles.code}>
-        <PermitQrCode url={permit.publicCheckUrl} size={qrSize} label={t('permit.qrCode')} />
-        <AppText variant="heading" selectable maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.number}>
-          {permit.number}
-        </AppText>
-      </View>
+    <>
       <View style={styles.perforation}>
         <View style={styles.notch} />
         <DashedLine color={colors.inputBorder} />
@@ -51,6 +41,25 @@ export default function PermitTicket({ permit, validity, t }) {
         <TicketField isHalfWidth label={t('permit.validFrom')} value={formatDate(permit.validFrom, t)} />
         <TicketField isHalfWidth label={t('permit.validTo')} value={formatDate(permit.validTo, t)} />
       </View>
+    </>
+  );
+}
+
+/** What the official reads. `t` translates into the official's language. */
+export default function PermitTicket({ permit, validity, hasDetails, t }) {
+  const { width, height } = useWindowDimensions();
+  const qrSize = Math.round(Math.min(width * QR_WIDTH_FRACTION, height * QR_MAX_HEIGHT_FRACTION));
+
+  return (
+    <View style={styles.ticket}>
+      <ValidityBanner permit={permit} validity={validity} t={t} />
+      <View style={styles.code}>
+        <PermitQrCode url={permit.publicCheckUrl} size={qrSize} label={t('permit.qrCode')} />
+        <AppText variant="heading" selectable maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.number}>
+          {permit.number}
+        </AppText>
+      </View>
+      {hasDetails && <TicketDetails permit={permit} t={t} />}
     </View>
   );
 }

@@ -51,10 +51,10 @@ export default function PermitDisplayScreen({ navigation, route }) {
   const isFocused = useIsFocused();
   const today = useAgencyDate();
   const { isSignedIn } = useSession();
-  const permitQuery = usePermitQuery(route.params.permitId);
   const [language, setLanguage] = useState('en');
-  // The permit paints first. The operator's actions below it follow in a later frame.
+  // The validity and the QR code paint first. The refetch, and all that is below the code, follow in a later frame.
   const hasPainted = useDeferredValue(true, false);
+  const permitQuery = usePermitQuery(route.params.permitId, { canFetch: hasPainted });
   const translateForOfficial = i18n.getFixedT(language);
   const permit = permitQuery.data;
 
@@ -88,8 +88,8 @@ export default function PermitDisplayScreen({ navigation, route }) {
         onClose={closePermit}
       />
       <ScrollView contentContainerStyle={styles.content}>
-        <PermitTicket permit={permit} validity={validity} t={translateForOfficial} />
-        <LastUpdatedLine updatedAt={permitQuery.dataUpdatedAt} today={today} t={translateForOfficial} />
+        <PermitTicket permit={permit} validity={validity} hasDetails={hasPainted} t={translateForOfficial} />
+        {hasPainted && <LastUpdatedLine updatedAt={permitQuery.dataUpdatedAt} today={today} t={translateForOfficial} />}
         {Boolean(permit.revocationReason) && (
           <Notice
             tone="error"

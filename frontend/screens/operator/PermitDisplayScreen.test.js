@@ -59,7 +59,7 @@ test('the QR code holds the address of the public check', async () => {
 
   await renderActivePermit(permit);
 
-  expect(QRCode.mock.lastCall[0].value).toBe(permit.publicCheckUrl);
+  expect(QRCode.mock.lastCall[0].value).toEqual([{ data: permit.publicCheckUrl, mode: 'byte' }]);
 });
 
 test('the clock runs without redrawing the QR code', async () => {
