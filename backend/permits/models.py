@@ -71,9 +71,16 @@ class Permit(models.Model):
 
     class Meta:
         indexes = [
-            models.Index(fields=["owner", "-issued_at"], name="permit_owner_issued_idx"),
+            # With valid_to, a list of current or past permits skips the others without reading their rows.
+            models.Index(fields=["owner", "-issued_at", "-id", "valid_to"], name="permit_owner_order_idx"),
             models.Index(fields=["vin"], name="permit_vin_idx"),
             models.Index(fields=["status", "valid_to"], name="permit_status_valid_to_idx"),
+            models.Index(
+                fields=["valid_to"],
+                include=["verify_code"],
+                condition=Q(status=PermitStatus.REVOKED),
+                name="permit_revoked_code_idx",
+            ),
         ]
         constraints = [
             models.UniqueConstraint(fields=["verify_code"], name="permit_unique_verify_code"),
