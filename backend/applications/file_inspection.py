@@ -1,6 +1,6 @@
 """Identifies an upload by its content. The file name and the declared type are not trusted."""
 
-from io import BytesIO
+from typing import IO
 
 from PIL import Image
 from pypdf import PasswordType, PdfReader
@@ -33,18 +33,20 @@ class InvalidFileError(APIException):
         super().__init__(FILE_ERROR_MESSAGES[code], code=code)
 
 
-def detect_mime(content: bytes) -> str:
-    if content.startswith(b"\xff\xd8\xff"):
+def detect_mime(file: IO[bytes]) -> str:
+    file.seek(0)
+    header = file.read(PDF_HEADER_SEARCH_BYTES)
+    if header.startswith(b"\xff\xd8\xff"):
         return JPEG_MIME
-    if content.startswith(b"\x89PNG\r\n\x1a\n"):
+    if header.startswith(b"\x89PNG\r\n\x1a\n"):
         return PNG_MIME
-    if b"%PDF-" in content[:PDF_HEADER_SEARCH_BYTES]:
+    if b"%PDF-" in header:
         return PDF_MIME
     raise InvalidFileError("file_type")
 
 
-def check_image(content: bytes) -> None:
-    with Image.open(BytesIO(content), formats=("JPEG", "PNG")) as image:
+def check_image(file: IO[bytes]) -> None:
+    with Image.open(file, formats=("JPEG", "PNG")) as image:
         if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
             raise InvalidFileError("image_too_large")
         if image.format == "PNG":
@@ -55,8 +57,8 @@ def check_image(content: bytes) -> None:
             image.load()
 
 
-def check_pdf(content: bytes) -> None:
-    reader = PdfReader(BytesIO(content))
+def check_pdf(file: IO[bytes]) -> None:
+    reader = PdfReader(file)
     # A PDF with only an owner password opens with the empty user password.
     if reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED:
         raise InvalidFileError("pdf_password")
@@ -64,14 +66,14 @@ def check_pdf(content: bytes) -> None:
         raise InvalidFileError("file_damaged")
 
 
-def inspect_file(content: bytes) -> str:
+def inspect_file(file: IO[bytes]) -> str:
     """Return the MIME type of a file that a reviewer can open, or raise InvalidFileError."""
-    mime = detect_mime(content)
+    mime = detect_mime(file)
     try:
         if mime == PDF_MIME:
-            check_pdf(content)
+            check_pdf(file)
         else:
-            check_image(content)
+            check_image(file)
     except InvalidFileError:
         raise
     except Image.DecompressionBombError as error:

@@ -1,14 +1,15 @@
 """The private bucket. Clients reach it only through signed links."""
 
 import logging
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import TypedDict, cast
+from typing import IO, TypedDict, cast
 
 from boto3.exceptions import Boto3Error
 from botocore.exceptions import BotoCoreError, ClientError
 from django.core.files.storage import default_storage
-from django.core.files.uploadedfile import SimpleUploadedFile
+from django.core.files.uploadedfile import UploadedFile
 from storages.backends.s3 import S3Storage
 
 from common.errors import ServiceUnavailableError
@@ -54,17 +55,19 @@ def create_download_link(file_key: str) -> str:
     return storage.bucket.meta.client.generate_presigned_url("get_object", parameters, storage.querystring_expire)
 
 
-def read_file(file_key: str, max_size_bytes: int) -> bytes:
-    """Return the content. Raises FileNotFoundError, or FileTooLargeError before downloading anything."""
+def download_file(file_key: str, destination: IO[bytes], max_size_bytes: int) -> int:
+    """Return the size in bytes. Raises FileNotFoundError, or FileTooLargeError before downloading anything."""
     with translate_storage_errors(), default_storage.open(file_key) as file:
         if file.size > max_size_bytes:
             raise FileTooLargeError(f"{file_key} has {file.size} bytes, max_size_bytes is {max_size_bytes}")
-        return file.read()
+        shutil.copyfileobj(file, destination)
+    return destination.tell()
 
 
-def save_file(file_key: str, content: bytes, mime: str) -> None:
+def save_file(file_key: str, file: IO[bytes], mime: str) -> None:
+    file.seek(0)
     with translate_storage_errors():
-        default_storage.save(file_key, SimpleUploadedFile(file_key, content, mime))
+        default_storage.save(file_key, UploadedFile(file, file_key, mime))
 
 
 def delete_file(file_key: str) -> None:

@@ -1,4 +1,6 @@
 from contextlib import suppress
+from tempfile import TemporaryFile
+from typing import TypedDict
 from uuid import UUID, uuid4
 
 from django.db import transaction
@@ -11,10 +13,16 @@ from applications.models import EDITABLE_STATUSES, Application, Document, Pendin
 from applications.services.stored_files import UPLOAD_LIFETIME, delete_documents, schedule_file_deletion
 from applications.transitions import build_status_conflict, lock_application, publish_application_event
 from common.errors import ConflictError, ServiceUnavailableError
-from common.storage import FileTooLargeError, delete_file, read_file, save_file
+from common.storage import FileTooLargeError, delete_file, download_file, save_file
 
 MAX_DOCUMENTS_PER_KIND = 5
 MAX_PENDING_UPLOADS_PER_APPLICATION = 100
+
+
+class StoredFile(TypedDict):
+    file_key: str
+    mime: str
+    size_bytes: int
 
 
 def lock_editable_application(application_id: UUID) -> Application:
@@ -56,6 +64,21 @@ def attach_document(upload: PendingUpload, *, file_key: str, mime: str, size_byt
     )
 
 
+def store_verified_copy(upload: PendingUpload) -> StoredFile:
+    # On disk, because a worker thread keeps the memory of the largest file that it has read.
+    with TemporaryFile() as file:
+        try:
+            size_bytes = download_file(upload.file_key, file, MAX_FILE_SIZE_BYTES)
+        except FileTooLargeError as error:
+            raise InvalidFileError("file_too_large") from error
+        mime = inspect_file(file)
+        file_key = f"documents/{uuid4()}.{FILE_EXTENSIONS[mime]}"
+        # Takes effect only if the file is never attached.
+        schedule_file_deletion([file_key], UPLOAD_LIFETIME)
+        save_file(file_key, file, mime)
+    return {"file_key": file_key, "mime": mime, "size_bytes": size_bytes}
+
+
 def confirm_document_upload(owner: User, upload_id: UUID) -> Document:
     """Verify the uploaded bytes and attach them under a key that no upload link can write. Safe to repeat.
 
@@ -67,21 +90,13 @@ def confirm_document_upload(owner: User, upload_id: UUID) -> Document:
         return get_object_or_404(confirmed_documents)
 
     try:
-        content = read_file(upload.file_key, MAX_FILE_SIZE_BYTES)
+        stored_file = store_verified_copy(upload)
     except FileNotFoundError as error:
         # A concurrent confirmation removes the incoming file after it commits.
         if document := confirmed_documents.first():
             return document
         raise ConflictError("The file did not arrive. Upload it again.", code="upload_missing") from error
-    except FileTooLargeError as error:
-        raise InvalidFileError("file_too_large") from error
-    mime = inspect_file(content)
-
-    file_key = f"documents/{uuid4()}.{FILE_EXTENSIONS[mime]}"
-    # Takes effect only if the file is never attached.
-    schedule_file_deletion([file_key], UPLOAD_LIFETIME)
-    save_file(file_key, content, mime)
-    document = attach_document(upload, file_key=file_key, mime=mime, size_bytes=len(content))
+    document = attach_document(upload, **stored_file)
     with suppress(ServiceUnavailableError):
         delete_file(upload.file_key)
     return document

@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from PIL import Image
 
@@ -32,12 +34,12 @@ REFUSED_FILES = {
 
 @pytest.mark.parametrize(("content", "expected_mime"), ACCEPTED_FILES.values(), ids=ACCEPTED_FILES)
 def test_accepted_file_returns_its_type(content, expected_mime):
-    assert inspect_file(content) == expected_mime
+    assert inspect_file(BytesIO(content)) == expected_mime
 
 
 @pytest.mark.parametrize(("content", "expected_code"), REFUSED_FILES.values(), ids=REFUSED_FILES)
 def test_refused_file_names_its_cause(content, expected_code):
     with pytest.raises(InvalidFileError) as error:
-        inspect_file(content)
+        inspect_file(BytesIO(content))
 
     assert error.value.get_codes() == expected_code

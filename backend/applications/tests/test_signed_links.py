@@ -97,6 +97,13 @@ def test_file_of_maximum_size_is_attached(operator_client, upload):
     assert confirm_upload(operator_client, upload).json()["sizeBytes"] == MAX_FILE_SIZE_BYTES
 
 
+def test_file_of_maximum_size_is_stored_whole(operator_client, upload):
+    content = JPEG.ljust(MAX_FILE_SIZE_BYTES)
+    send_file(upload["upload"], content)
+
+    assert download_file(confirm_upload(operator_client, upload).json()["url"]).content == content
+
+
 def test_oversize_upload_is_refused(upload):
     assert "EntityTooLarge" in send_file(upload["upload"], JPEG.ljust(MAX_FILE_SIZE_BYTES + 1)).text
 

@@ -70,8 +70,9 @@ STORAGES: dict[str, Any] = {
             "access_key": S3_ACCESS_KEY_ID,
             "secret_key": S3_SECRET_ACCESS_KEY,
             "querystring_expire": 600,
-            # A file is 10 MB at most. Each transfer thread would keep a memory arena of its own.
-            "transfer_config": TransferConfig(use_threads=False),
+            # A file is streamed through the disk in one request. Transfer threads and parts would stay in memory.
+            "max_memory_size": 256 * 1024,
+            "transfer_config": TransferConfig(use_threads=False, multipart_threshold=16 * 1024 * 1024),
             "client_config": Config(
                 signature_version="s3v4",
                 s3={"addressing_style": "path"},

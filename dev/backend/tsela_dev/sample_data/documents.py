@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from io import BytesIO
 from uuid import uuid4
 
 from django.utils import timezone
@@ -59,7 +60,7 @@ def store_certificate(vehicle: Vehicle, kind: str) -> StoredFile:
     rows = build_certificate_rows(vehicle, kind)
     content = render_certificate(title=title, issuer=issuer, color=color, rows=rows, image_format=IMAGE_FORMATS[mime])
     file_key = f"documents/{uuid4()}.{FILE_EXTENSIONS[mime]}"
-    save_file(file_key, content, mime)
+    save_file(file_key, BytesIO(content), mime)
     return StoredFile(kind, file_key, mime, len(content))
 
 
