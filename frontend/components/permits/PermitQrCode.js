@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -6,11 +6,9 @@ import QRCode from 'react-native-qrcode-svg';
 const QUIET_ZONE_FRACTION = 4 / 53;
 
 function PermitQrCode({ url, size, label }) {
-  // Naming the mode spares the encoder a search for mixed modes, which would not make this code smaller.
-  const segments = useMemo(() => [{ data: url, mode: 'byte' }], [url]);
   return (
     <View accessible role="img" aria-label={label} style={{ padding: Math.ceil(size * QUIET_ZONE_FRACTION) }}>
-      <QRCode value={segments} size={size} ecl="M" />
+      <QRCode value={url} size={size} ecl="M" />
     </View>
   );
 }

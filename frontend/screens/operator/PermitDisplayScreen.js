@@ -90,7 +90,7 @@ export default function PermitDisplayScreen({ navigation, route }) {
       <ScrollView contentContainerStyle={styles.content}>
         <PermitTicket permit={permit} validity={validity} hasDetails={hasPainted} t={translateForOfficial} />
         {hasPainted && <LastUpdatedLine updatedAt={permitQuery.dataUpdatedAt} today={today} t={translateForOfficial} />}
-        {Boolean(permit.revocationReason) && (
+        {hasPainted && Boolean(permit.revocationReason) && (
           <Notice
             tone="error"
             icon="ban-outline"
