@@ -20,16 +20,18 @@ CREATE_FUNCTION = """
 
 class Migration(migrations.Migration):
     # The indexes are built without blocking writes, which PostgreSQL cannot do in a transaction.
+    # Each is dropped first, in case an interrupted run left it behind.
     atomic = False
 
     dependencies = [("applications", "0001_initial")]
 
     operations = [
+        migrations.RunSQL("DROP INDEX CONCURRENTLY IF EXISTS application_status_order", migrations.RunSQL.noop),
+        migrations.RunSQL("DROP INDEX CONCURRENTLY IF EXISTS application_search_substrings", migrations.RunSQL.noop),
         AddIndexConcurrently(
             model_name="application",
             index=models.Index(fields=["status", "submitted_at", "id"], name="application_status_order"),
         ),
-        RemoveIndexConcurrently(model_name="application", name="application_status_submitted"),
         migrations.RunSQL(CREATE_FUNCTION, reverse_sql="DROP FUNCTION list_search_substrings"),
         AddIndexConcurrently(
             model_name="application",
@@ -41,4 +43,5 @@ class Migration(migrations.Migration):
         ),
         # The planner has no statistics for an indexed expression until the table is analysed.
         migrations.RunSQL("ANALYZE applications_application", reverse_sql=migrations.RunSQL.noop),
+        RemoveIndexConcurrently(model_name="application", name="application_status_submitted"),
     ]
