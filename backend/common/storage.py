@@ -8,6 +8,7 @@ from typing import IO, TypedDict, cast
 
 from boto3.exceptions import Boto3Error
 from botocore.exceptions import BotoCoreError, ClientError
+from django.core.files import File
 from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import UploadedFile
 from storages.backends.s3 import S3Storage
@@ -20,6 +21,10 @@ logger = logging.getLogger(__name__)
 class UploadLink(TypedDict):
     url: str
     fields: dict[str, str]
+
+
+class MissingFileError(Exception):
+    pass
 
 
 class FileTooLargeError(Exception):
@@ -55,9 +60,16 @@ def create_download_link(file_key: str) -> str:
     return storage.bucket.meta.client.generate_presigned_url("get_object", parameters, storage.querystring_expire)
 
 
+def open_file(file_key: str) -> File:
+    try:
+        return default_storage.open(file_key)
+    except FileNotFoundError as error:
+        raise MissingFileError(f"The bucket has no {file_key}") from error
+
+
 def download_file(file_key: str, destination: IO[bytes], max_size_bytes: int) -> int:
-    """Return the size in bytes. Raises FileNotFoundError, or FileTooLargeError before downloading anything."""
-    with translate_storage_errors(), default_storage.open(file_key) as file:
+    """Return the size in bytes. Raises MissingFileError, or FileTooLargeError before downloading anything."""
+    with translate_storage_errors(), open_file(file_key) as file:
         if file.size > max_size_bytes:
             raise FileTooLargeError(f"{file_key} has {file.size} bytes, max_size_bytes is {max_size_bytes}")
         shutil.copyfileobj(file, destination)

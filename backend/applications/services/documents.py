@@ -13,7 +13,7 @@ from applications.models import EDITABLE_STATUSES, Application, Document, Pendin
 from applications.services.stored_files import UPLOAD_LIFETIME, delete_documents, schedule_file_deletion
 from applications.transitions import build_status_conflict, lock_application, publish_application_event
 from common.errors import ConflictError, ServiceUnavailableError
-from common.storage import FileTooLargeError, delete_file, download_file, save_file
+from common.storage import FileTooLargeError, MissingFileError, delete_file, download_file, save_file
 
 MAX_DOCUMENTS_PER_KIND = 5
 MAX_PENDING_UPLOADS_PER_APPLICATION = 100
@@ -91,7 +91,7 @@ def confirm_document_upload(owner: User, upload_id: UUID) -> Document:
 
     try:
         stored_file = store_verified_copy(upload)
-    except FileNotFoundError as error:
+    except MissingFileError as error:
         # A concurrent confirmation removes the incoming file after it commits.
         if document := confirmed_documents.first():
             return document

@@ -1,4 +1,4 @@
-from io import BytesIO
+from tempfile import TemporaryFile
 
 import pytest
 from PIL import Image
@@ -32,14 +32,20 @@ REFUSED_FILES = {
 }
 
 
+def inspect_content(content):
+    with TemporaryFile() as file:
+        file.write(content)
+        return inspect_file(file)
+
+
 @pytest.mark.parametrize(("content", "expected_mime"), ACCEPTED_FILES.values(), ids=ACCEPTED_FILES)
 def test_accepted_file_returns_its_type(content, expected_mime):
-    assert inspect_file(BytesIO(content)) == expected_mime
+    assert inspect_content(content) == expected_mime
 
 
 @pytest.mark.parametrize(("content", "expected_code"), REFUSED_FILES.values(), ids=REFUSED_FILES)
 def test_refused_file_names_its_cause(content, expected_code):
     with pytest.raises(InvalidFileError) as error:
-        inspect_file(BytesIO(content))
+        inspect_content(content)
 
     assert error.value.get_codes() == expected_code
