@@ -11,7 +11,8 @@ TRIGRAM_LENGTH = 3
 # The SQL function list_search_substrings uses the same lengths.
 SHORT_SUBSTRING_LENGTH = 6
 LONG_SUBSTRING_LENGTH = 12
-PERMIT_NUMBER_START = re.compile(r"(cb)([a-z])(\d{4})(\d{4,})")
+PERMIT_NUMBER = re.compile(r"(cb)([a-z])(\d{4})(\d{6,})")
+# The substring index omits permit numbers, so a token that can be part of one must not use it.
 PERMIT_NUMBER_FRAGMENT = re.compile(r"(cb|b)?[a-z]?\d*")
 
 Applications = TypeVar("Applications", bound=QuerySet[Any, Any])
@@ -45,8 +46,8 @@ def filter_by_search_term(applications: Applications, term: str) -> Applications
     if len(token) < TRIGRAM_LENGTH:
         # The trigram index finds such a token only at the start of a value.
         return applications.filter(search_text__contains=f" {token}")
-    # All permit numbers share most of their trigrams, so a nearly complete one is looked up in the unique index.
-    if match := PERMIT_NUMBER_START.fullmatch(token):
+    # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
+    if match := PERMIT_NUMBER.fullmatch(token):
         return applications.filter(permit__number__startswith="-".join(match.groups()).upper())
     if is_selective_token(token):
         return filter_by_substrings(applications, token)

@@ -55,4 +55,6 @@ def render_check_page(permit: Mapping[str, Any] | None, *, language: str, csp_no
                 valid_to=permit["valid_to"],
                 current_date=checked_at.date(),
             )
-    return build_page_template(language, validity).substitute({name: escape(value) for name, value in values.items()})
+    escaped_values = {name: escape(value) for name, value in values.items()}
+    # safe_substitute leaves the dollar signs of the page's own script and styles as they are.
+    return build_page_template(language, validity).safe_substitute(escaped_values)

@@ -120,7 +120,7 @@ def test_queue_counts_cover_only_applications_awaiting_decision(reviewer_client)
     assert reviewer_client.get("/api/applications/queue-counts").json() == {"underReview": 2, "infoRequested": 1}
 
 
-@pytest.mark.parametrize("term", ["são joão", "SÃO JOÃO", "ṰHAVHA"])
+@pytest.mark.parametrize("term", ["são joão", "SÃO JOÃO", "ṰHAVHA", "ṰHAVHA SÃO joão"])
 def test_search_matches_accented_name_in_any_case(reviewer_client, term):
     application = ApplicationFactory(under_review=True, business_name="Ṱhavha São JOÃO")
 

@@ -41,6 +41,15 @@ def test_lapsed_renewal_cannot_be_paid(operator_client, renewal, time_machine):
     assert (response.status_code, response.json()["code"]) == (409, "renewal_lapsed")
 
 
+def test_pending_attempt_is_not_offered_after_the_lapse(operator_client, renewal, time_machine):
+    start_attempt(renewal)
+    time_machine.move_to(LAPSE_TIME)
+
+    response = post_pay(operator_client, renewal)
+
+    assert (response.status_code, response.json()["code"]) == (409, "renewal_lapsed")
+
+
 def test_unpaid_renewal_stays_open_through_the_last_day(renewal, time_machine):
     time_machine.move_to(LAPSE_TIME - timedelta(seconds=1))
 

@@ -1,6 +1,6 @@
 {% extends "permits/base.html" %}
 {% load i18n %}
-{# check_page.py passes the output to string.Template, so write a dollar sign as $$ here and in the included files. #}
+{# Rendered once for each language and result. check_page.py fills in the permit's values, so filters cannot see them. #}
 
 {% block title %}{{ banner.title }} · Tsela{% endblock %}
 
