@@ -48,7 +48,7 @@ def filter_by_search_term(applications: Applications, term: str) -> Applications
         return applications.filter(search_text__contains=f" {token}")
     # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
     if match := PERMIT_NUMBER.fullmatch(token):
-        return applications.filter(permit__number__startswith="-".join(match.groups()).upper())
+        return applications.filter(permit__number="-".join(match.groups()).upper())
     if is_selective_token(token):
         return filter_by_substrings(applications, token)
     return applications.filter(search_text__contains=token)

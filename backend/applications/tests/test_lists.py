@@ -96,6 +96,13 @@ def test_search_matches_part_of_permit_number(reviewer_client, term):
     assert list_ids(reviewer_client, search=term) == get_ids(application)
 
 
+def test_search_for_complete_permit_number_skips_longer_serial(reviewer_client):
+    application = ApplicationFactory(approved=True, permit__number="CB-G-2027-100000")
+    ApplicationFactory(approved=True, permit__number="CB-G-2027-1000001")
+
+    assert list_ids(reviewer_client, search="CB-G-2027-100000") == get_ids(application)
+
+
 @pytest.mark.parametrize("term", ["%", "_", "\U0001f69a", "<script>"])
 def test_search_treats_wildcards_as_text(reviewer_client, term):
     ApplicationFactory(under_review=True)
