@@ -40,6 +40,15 @@ def purge_after_upload_lifetime():
         purge_abandoned_uploads()
 
 
+def test_missing_temporary_directory_is_not_reported_as_missing_upload(
+    operator_client, confirm_url, monkeypatch, tmp_path
+):
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path / "missing"))
+    operator_client.raise_request_exception = False
+
+    assert operator_client.post(confirm_url).json()["code"] == "server_error"
+
+
 def test_confirm_moves_bytes_out_of_upload_key(operator_client, stored_objects, confirm_url):
     operator_client.post(confirm_url)
 
