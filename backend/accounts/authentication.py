@@ -9,7 +9,7 @@ from accounts.models import SESSION_IDLE_TIMEOUTS, SessionToken, User, hash_secr
 # The expiry slides in steps of this size, so that most requests write nothing.
 EXPIRY_UPDATE_INTERVAL = timedelta(minutes=5)
 # Every request runs this query, so it reads only the columns that requests use.
-SESSIONS = SessionToken.objects.select_related("user").only(
+SESSION_QUERY = SessionToken.objects.select_related("user").only(
     "expires_at", "user__email", "user__role", "user__is_active"
 )
 
@@ -17,7 +17,7 @@ SESSIONS = SessionToken.objects.select_related("user").only(
 def find_session(token: str) -> SessionToken | None:
     """Return the valid session of the bearer `token`, with its user."""
     try:
-        session = SESSIONS.get(key=hash_secret(token))
+        session = SESSION_QUERY.get(key=hash_secret(token))
     except SessionToken.DoesNotExist:
         return None
     return session if session.user.is_active and session.expires_at > timezone.now() else None

@@ -11,11 +11,11 @@ TRIGRAM_LENGTH = 3
 # The SQL function list_search_substrings uses the same lengths.
 SHORT_SUBSTRING_LENGTH = 6
 LONG_SUBSTRING_LENGTH = 12
-PERMIT_NUMBER = re.compile(r"(cb)([a-z])(\d{4})(\d{6,})")
+PERMIT_NUMBER_PATTERN = re.compile(r"(cb)([a-z])(\d{4})(\d{6,})")
 # The substring index omits permit numbers, so a token that can be part of one must not use it.
-PERMIT_NUMBER_FRAGMENT = re.compile(r"(cb|b)?[a-z]?\d*")
+PERMIT_NUMBER_FRAGMENT_PATTERN = re.compile(r"(cb|b)?[a-z]?\d*")
 
-Applications = TypeVar("Applications", bound=QuerySet[Any, Any])
+QuerySetT = TypeVar("QuerySetT", bound=QuerySet[Any, Any])
 
 
 class SearchSubstrings(Func):
@@ -38,7 +38,7 @@ def build_search_token(field_name: str) -> Concat:
     return Concat(Value(" "), Lower(alphanumeric), output_field=TextField())
 
 
-def filter_by_search_term(applications: Applications, term: str) -> Applications:
+def filter_by_search_term(applications: QuerySetT, term: str) -> QuerySetT:
     """Keep the applications that have term in their business name, registration or permit number."""
     token = "".join(filter(str.isalnum, term)).lower()
     if not token:
@@ -47,7 +47,7 @@ def filter_by_search_term(applications: Applications, term: str) -> Applications
         # The trigram index finds such a token only at the start of a value.
         return applications.filter(search_text__contains=f" {token}")
     # All permit numbers share most of their trigrams, so a complete one is looked up in the unique index.
-    if match := PERMIT_NUMBER.fullmatch(token):
+    if match := PERMIT_NUMBER_PATTERN.fullmatch(token):
         return applications.filter(permit__number="-".join(match.groups()).upper())
     if is_selective_token(token):
         return filter_by_substrings(applications, token)
@@ -57,10 +57,10 @@ def filter_by_search_term(applications: Applications, term: str) -> Applications
 def is_selective_token(token: str) -> bool:
     """Return whether token is a long name or a registration. A short word can be in a tenth of all rows."""
     minimum_length = LONG_SUBSTRING_LENGTH if token.isalpha() else SHORT_SUBSTRING_LENGTH
-    return len(token) >= minimum_length and not PERMIT_NUMBER_FRAGMENT.fullmatch(token)
+    return len(token) >= minimum_length and not PERMIT_NUMBER_FRAGMENT_PATTERN.fullmatch(token)
 
 
-def filter_by_substrings(applications: Applications, token: str) -> Applications:
+def filter_by_substrings(applications: QuerySetT, token: str) -> QuerySetT:
     """Look up the token's two ends, which few rows have. Each of its trigrams is in a share of the whole table."""
     length = LONG_SUBSTRING_LENGTH if len(token) >= LONG_SUBSTRING_LENGTH else SHORT_SUBSTRING_LENGTH
     # StrIndex checks the whole token. LIKE would lead the planner back to the trigram index.

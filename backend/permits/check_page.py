@@ -7,8 +7,7 @@ from typing import Any
 
 from django.conf import settings
 from django.template.loader import render_to_string
-from django.utils import timezone, translation
-from django.utils.dateformat import format as format_date
+from django.utils import dateformat, timezone, translation
 from django.utils.html import escape
 
 from permits.check_texts import NOT_FOUND_BANNER, ONLINE_BANNERS, PERMIT_TYPE_LABELS
@@ -37,8 +36,8 @@ def format_permit_fields(permit: Mapping[str, Any]) -> dict[str, str]:
         "registration": permit["registration"],
         "business_name": permit["business_name"],
         "type_label": str(PERMIT_TYPE_LABELS[permit["permit_type"]]),
-        "valid_from": format_date(permit["valid_from"], DATE_FORMAT),
-        "valid_to": format_date(permit["valid_to"], DATE_FORMAT),
+        "valid_from": dateformat.format(permit["valid_from"], DATE_FORMAT),
+        "valid_to": dateformat.format(permit["valid_to"], DATE_FORMAT),
     }
 
 
@@ -46,7 +45,7 @@ def render_check_page(permit: Mapping[str, Any] | None, *, language: str, csp_no
     checked_at = timezone.localtime()
     validity = None
     with translation.override(language):
-        values = {"csp_nonce": csp_nonce, "checked_at": format_date(checked_at, f"{DATE_FORMAT}, H:i")}
+        values = {"csp_nonce": csp_nonce, "checked_at": dateformat.format(checked_at, f"{DATE_FORMAT}, H:i")}
         if permit:
             values |= format_permit_fields(permit)
             validity = get_permit_validity(

@@ -23,7 +23,9 @@ from permits.signing import get_public_keys
 
 VERIFY_CODE_PATTERN = re.compile(rf"[A-Za-z0-9]{{{VERIFY_CODE_LENGTH}}}")
 CODE_HASH_LENGTH = 16
-PUBLIC_ROWS = Permit.objects.values("business_name", "registration", "permit_type", "valid_from", "valid_to", "status")
+PUBLIC_FIELDS_QUERY = Permit.objects.values(
+    "business_name", "registration", "permit_type", "valid_from", "valid_to", "status"
+)
 
 apply_check_policy: Callable[..., Any] = csp(
     {
@@ -51,7 +53,7 @@ def find_public_fields(verify_code: str) -> Mapping[str, Any] | None:
     if not VERIFY_CODE_PATTERN.fullmatch(verify_code):
         return None
     try:
-        return PUBLIC_ROWS.get(verify_code=verify_code)
+        return PUBLIC_FIELDS_QUERY.get(verify_code=verify_code)
     except Permit.DoesNotExist:
         return None
 

@@ -32,8 +32,8 @@ ERROR_KEYS = {
     "exit_post_id": "exitPost",
     "start_date": "startDate",
 }
-POST_FIELDS = ("entry_post_id", "exit_post_id")
-ROUTE_FIELDS = {*POST_FIELDS, "start_date"}
+BORDER_POST_FIELDS = ("entry_post_id", "exit_post_id")
+ROUTE_FIELDS = {*BORDER_POST_FIELDS, "start_date"}
 
 
 def check_fields_are_editable(application: Application, changed_fields: set[str]) -> None:
@@ -53,7 +53,8 @@ def check_field_values(application: Application, field_names: set[str]) -> None:
     if "vehicle_id" in field_names and application.vehicle_id:
         is_owned = Vehicle.objects.filter_by_owner(application.owner_id).filter(pk=application.vehicle_id).exists()
         errors["vehicleId"] = None if is_owned else "Choose one of your vehicles."
-    if post_codes := {ERROR_KEYS[name]: getattr(application, name) for name in POST_FIELDS if name in field_names}:
+    post_codes = {ERROR_KEYS[name]: getattr(application, name) for name in BORDER_POST_FIELDS if name in field_names}
+    if post_codes:
         errors |= get_border_post_errors(application.country_id, post_codes)
     if "start_date" in field_names:
         errors["startDate"] = get_start_date_error(application.start_date)
